@@ -1,0 +1,13 @@
+CREATE TABLE facts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  taxon_key integer NOT NULL REFERENCES taxa,
+  topic text NOT NULL,
+  value text NOT NULL,
+  unit text,
+  source text NOT NULL,
+  licence text NOT NULL,
+  -- Distinguishes facts that share a taxon, topic and source. Importers upsert on the unique key
+  -- below, so ids survive a re-import.
+  discriminator text NOT NULL DEFAULT '',
+  UNIQUE (taxon_key, topic, source, discriminator)
+);
