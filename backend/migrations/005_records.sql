@@ -1,0 +1,79 @@
+-- A cell_id identifies a point of the 0.1° grid; see backend/src/db/gridCells.ts.
+-- A year or month of 0 means that the source does not give it.
+
+-- One row for each import that added records. Imports are serialised, so import_key and indexed_at
+-- both increase in commit order.
+CREATE TABLE record_imports (
+  import_key integer PRIMARY KEY,
+  indexed_at timestamptz(3) NOT NULL UNIQUE
+);
+
+-- A data set whose rows have different licences has one row here for each licence.
+CREATE TABLE datasets (
+  dataset_key integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  external_id text NOT NULL,
+  licence text NOT NULL,
+  source text NOT NULL,
+  UNIQUE (external_id, licence)
+);
+
+-- Hashes of the published identifiers of all imported records, for de-duplication. They are not
+-- linked to records, because an identifier leads to the exact location on the publisher's site.
+CREATE TABLE record_identifiers (
+  identifier_hash bigint PRIMARY KEY
+);
+
+-- No foreign keys: their per-row triggers would dominate the import time. recorded_taxa holds the
+-- reference to taxa instead.
+CREATE TABLE records (
+  taxon_key integer NOT NULL,
+  import_key integer NOT NULL,
+  cell_id integer NOT NULL,
+  dataset_key integer NOT NULL,
+  year smallint NOT NULL,
+  month smallint NOT NULL
+);
+CREATE INDEX records_taxon_key_index ON records (taxon_key, import_key, cell_id);
+
+-- The remaining tables are rollups of records, updated in the transaction that changes it.
+
+-- One row for each taxon that has records of its own.
+CREATE TABLE recorded_taxa (
+  taxon_key integer PRIMARY KEY REFERENCES taxa,
+  record_count integer NOT NULL,
+  -- taxon_key, followed by the keys of its ancestors up to the kingdom.
+  lineage_keys integer[] NOT NULL DEFAULT '{}'
+);
+CREATE INDEX recorded_taxa_lineage_keys_index ON recorded_taxa USING gin (lineage_keys)
+  WITH (fastupdate = off);
+
+-- Record counts by cell, month and taxon. taxon_keys and record_counts are parallel arrays.
+CREATE TABLE cell_record_counts (
+  cell_id integer NOT NULL,
+  month smallint NOT NULL,
+  taxon_keys integer[] NOT NULL,
+  record_counts integer[] NOT NULL,
+  dataset_keys integer[] NOT NULL,
+  PRIMARY KEY (cell_id, month)
+) WITH (toast_tuple_target = 8160);
+
+-- One row for each taxon that has too many records, with those of its descendants, to aggregate
+-- during a request.
+CREATE TABLE record_maps (
+  taxon_key integer PRIMARY KEY REFERENCES taxa ON DELETE CASCADE,
+  -- Side length of the map's cells, in 0.1° cells. A power of two.
+  cell_size integer NOT NULL
+);
+
+-- Record counts of a map by year, month and cell. cell_ids and record_counts are parallel arrays.
+CREATE TABLE record_map_months (
+  taxon_key integer NOT NULL,
+  year smallint NOT NULL,
+  month smallint NOT NULL,
+  total_count integer NOT NULL,
+  cell_ids integer[] NOT NULL,
+  record_counts integer[] NOT NULL,
+  dataset_keys integer[] NOT NULL,
+  PRIMARY KEY (taxon_key, year, month),
+  FOREIGN KEY (taxon_key) REFERENCES record_maps ON DELETE CASCADE
+) WITH (toast_tuple_target = 8160);

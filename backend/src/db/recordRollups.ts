@@ -1,0 +1,60 @@
+import type { Queryable } from './pool';
+
+/**
+ * Moves the records and follows of `sourceKey` to `targetKey`, so that the source taxon can be
+ * deleted. The transaction must call `refreshRecordRollups` after its last change to `taxa`.
+ */
+export async function moveRecordsAndFollows(
+  db: Queryable,
+  sourceKey: number,
+  targetKey: number,
+): Promise<void> {
+  await db.query(
+    `WITH moved_follows AS (
+       UPDATE follows SET taxon_key = $2 WHERE taxon_key = $1
+     ), moved_records AS (
+       UPDATE records SET taxon_key = $2 WHERE taxon_key = $1 RETURNING cell_id, month
+     ), moved_cell_counts AS (
+       UPDATE cell_record_counts SET taxon_keys = array_replace(taxon_keys, $1, $2)
+       WHERE (cell_id, month) IN (SELECT cell_id, month FROM moved_records)
+     ), source AS (
+       DELETE FROM recorded_taxa WHERE taxon_key = $1 RETURNING record_count, lineage_keys
+     ), target AS (
+       INSERT INTO recorded_taxa (taxon_key, record_count) SELECT $2, record_count FROM source
+       ON CONFLICT (taxon_key)
+       DO UPDATE SET record_count = recorded_taxa.record_count + excluded.record_count
+       RETURNING lineage_keys
+     )
+     DELETE FROM record_maps USING source, target
+     WHERE taxon_key = ANY(source.lineage_keys || target.lineage_keys)`,
+    [sourceKey, targetKey],
+  );
+}
+
+/** Recomputes each recorded taxon's lineage, and deletes the maps of taxa that it joined or left. */
+async function refreshLineages(db: Queryable): Promise<void> {
+  await db.query(
+    `WITH RECURSIVE lineages AS (
+       SELECT taxon_key, lineage_keys AS old_keys, ARRAY[taxon_key] AS new_keys, parent_key
+       FROM recorded_taxa JOIN taxa USING (taxon_key)
+       UNION ALL
+       SELECT lineages.taxon_key, old_keys, new_keys || parent.taxon_key, parent.parent_key
+       FROM lineages JOIN taxa parent ON parent.taxon_key = lineages.parent_key
+     ), changed AS (
+       UPDATE recorded_taxa SET lineage_keys = new_keys
+       FROM lineages
+       WHERE lineages.taxon_key = recorded_taxa.taxon_key
+         AND parent_key IS NULL AND old_keys <> new_keys
+       RETURNING old_keys || new_keys AS affected_keys
+     )
+     DELETE FROM record_maps WHERE taxon_key IN (SELECT unnest(affected_keys) FROM changed)`,
+  );
+}
+
+/**
+ * Updates the rollups that depend on the taxonomy. Every transaction that adds records, merges taxa
+ * or changes a `parent_key` must call it before it commits.
+ */
+export async function refreshRecordRollups(db: Queryable): Promise<void> {
+  await refreshLineages(db);
+}
