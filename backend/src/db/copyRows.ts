@@ -1,0 +1,55 @@
+import { pipeline } from 'node:stream/promises';
+
+import type pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+
+export type CopyRow = readonly (string | number | bigint | boolean | null)[];
+type CopyBatches = AsyncIterable<readonly CopyRow[]> | Iterable<readonly CopyRow[]>;
+
+const ESCAPE_SEQUENCES: Record<string, string> = {
+  '\\': '\\\\',
+  '\t': '\\t',
+  '\n': '\\n',
+  '\r': '\\r',
+};
+
+function encodeValue(value: CopyRow[number]): string {
+  if (typeof value === 'string') {
+    return value.replace(/[\\\t\n\r]/g, (character) => ESCAPE_SEQUENCES[character] ?? character);
+  }
+  return value === null ? '\\N' : String(value);
+}
+
+async function* encodeBatches(batches: CopyBatches): AsyncGenerator<string> {
+  for await (const rows of batches) {
+    if (rows.length > 0) {
+      yield rows.map((row) => `${row.map(encodeValue).join('\t')}\n`).join('');
+    }
+  }
+}
+
+/**
+ * Streams `batches` into `target`, a table name with an optional column list. `client` cannot run
+ * another query until the last batch has been produced.
+ */
+export async function copyRows(
+  client: pg.ClientBase,
+  target: string,
+  batches: CopyBatches,
+): Promise<void> {
+  await pipeline(encodeBatches(batches), client.query(copyFrom(`COPY ${target} FROM STDIN`)));
+}
+
+/** Runs `sql` with `rows` in a temporary table named `staged`, defined by `columnDefinitions`. */
+export async function queryStagedRows(
+  client: pg.ClientBase,
+  columnDefinitions: string,
+  rows: readonly CopyRow[],
+  sql: string,
+): Promise<void> {
+  if (rows.length > 0) {
+    await client.query(`CREATE TEMPORARY TABLE staged (${columnDefinitions})`);
+    await copyRows(client, 'staged', [rows]);
+    await client.query(`ANALYZE staged; ${sql}; DROP TABLE staged`);
+  }
+}

@@ -1,0 +1,26 @@
+import { DecodeStream } from 'encoding-sniffer';
+
+import { type InputFile, transformStream } from './inputFile';
+
+const SAMPLE_LENGTH = 64 * 1024;
+
+/** Streams `file` as text with LF line endings. A byte order mark overrides `encoding`. */
+export async function* readTextChunks(file: InputFile, encoding = 'utf-8'): AsyncGenerator<string> {
+  const decoder = new DecodeStream({ transportLayerEncodingLabel: encoding });
+  const chunks: AsyncIterable<string> = transformStream(await file.open(), decoder);
+  for await (const chunk of chunks) {
+    yield chunk.replace(/\r+\n?/g, '\n');
+  }
+}
+
+/** Reads the complete lines at the start of `file`. */
+export async function readTextSample(file: InputFile, encoding?: string): Promise<string> {
+  let sample = '';
+  for await (const chunk of readTextChunks(file, encoding)) {
+    sample += chunk;
+    if (sample.length >= SAMPLE_LENGTH) {
+      return sample.slice(0, sample.lastIndexOf('\n') + 1);
+    }
+  }
+  return sample;
+}

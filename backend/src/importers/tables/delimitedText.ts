@@ -1,0 +1,90 @@
+import { Readable } from 'node:stream';
+
+import Papa from 'papaparse';
+
+import type { Row, RowSource } from './table';
+import { ImportError } from '../importError';
+import type { InputFile } from '../input/inputFile';
+import { readTextChunks } from '../input/text';
+
+/** Bounds the text that is buffered after a quote that is never closed. */
+const MAX_CHUNKS_PER_ROW = 64;
+
+export interface Dialect {
+  delimiter: string;
+  /** Whether double quotes can enclose delimiters and line breaks. */
+  isQuoted: boolean;
+  encoding?: string;
+}
+
+function getParserOptions({ delimiter, isQuoted }: Dialect) {
+  return { delimiter, newline: '\n', fastMode: !isQuoted } as const;
+}
+
+function parseChunks(text: Readable, dialect: Dialect): AsyncIterable<Papa.ParseResult<Row>> {
+  const results = new Readable({ objectMode: true, highWaterMark: 2, read: () => text.resume() });
+  results.once('close', () => text.destroy());
+  Papa.parse<Row>(text, {
+    ...getParserOptions(dialect),
+    chunk: (result) => {
+      if (!results.push(result)) {
+        text.pause();
+      }
+    },
+    complete: () => results.push(null),
+    error: (error) => results.destroy(error),
+  });
+  return results;
+}
+
+/** Streams all rows of `file` in batches, including the header and empty rows. */
+export async function* readDelimitedRows(file: InputFile, dialect: Dialect): AsyncGenerator<Row[]> {
+  const text = Readable.from(readTextChunks(file, dialect.encoding));
+  let rowCount = 0;
+  let pendingChunkCount = 0;
+  for await (const { data, errors } of parseChunks(text, dialect)) {
+    pendingChunkCount = data.length === 0 ? pendingChunkCount + 1 : 0;
+    // An error in the incomplete last row of a chunk is reported again with the next chunk.
+    const quoteError = errors.find(({ row }) => row !== undefined && row < data.length);
+    if (quoteError !== undefined || pendingChunkCount > MAX_CHUNKS_PER_ROW) {
+      throw new ImportError(`row ${rowCount + (quoteError?.row ?? 0) + 1} has an unmatched quote`);
+    }
+    rowCount += data.length;
+    yield data;
+  }
+}
+
+export function createDelimitedSource(
+  file: InputFile,
+  sample: string,
+  dialect: Dialect,
+): RowSource {
+  return {
+    sampleRows: Papa.parse<Row>(sample, getParserOptions(dialect)).data,
+    keepsQuotes: !dialect.isQuoted,
+    readBatches: () => readDelimitedRows(file, dialect),
+  };
+}
+
+/**
+ * Publishers' tab-separated files have no quoting and contain stray quotes, while a spreadsheet
+ * quotes cells that span lines. Quoting is assumed only if it makes ragged rows rectangular.
+ */
+function hasQuotedTabs(sample: string): boolean {
+  const countRowLengths = (isQuoted: boolean) => {
+    const { data } = Papa.parse<Row>(sample, getParserOptions({ delimiter: '\t', isQuoted }));
+    return new Set(data.slice(0, -1).map((row) => row.length)).size;
+  };
+  return countRowLengths(true) < countRowLengths(false);
+}
+
+/** Returns one reading of `file` for each common delimiter. `sample` is the start of its text. */
+export function listDelimitedSources(file: InputFile, sample: string): RowSource[] {
+  const dialects: Dialect[] = [
+    { delimiter: '\t', isQuoted: hasQuotedTabs(sample) },
+    { delimiter: ',', isQuoted: true },
+    { delimiter: ';', isQuoted: true },
+    { delimiter: '|', isQuoted: true },
+  ];
+  return dialects.map((dialect) => createDelimitedSource(file, sample, dialect));
+}
