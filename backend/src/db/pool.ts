@@ -38,3 +38,17 @@ export async function runTransaction<Result>(
     throw error;
   }
 }
+
+/** Runs a statement that always returns exactly one row, such as an aggregate without GROUP BY. */
+export async function querySingleRow<Row extends pg.QueryResultRow>(
+  db: Queryable,
+  text: string,
+  values: unknown[] = [],
+): Promise<Row> {
+  const { rows } = await db.query<Row>(text, values);
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, but the statement returned ${rows.length}`);
+  }
+  return row;
+}
