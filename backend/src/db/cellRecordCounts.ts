@@ -1,13 +1,17 @@
 import { type Circle, formatCircleCells } from './gridCells';
 import type { Queryable } from './pool';
 
-/** The rollup rows of the cells in $1 and the month $2, or of every month if $2 is NULL. */
+/**
+ * The rollup rows of the cells in $1 and the month $2, or of every month if $2 is NULL. OFFSET 0
+ * keeps the planner from flattening the subquery, so each range of cells is one index scan.
+ */
 const AREA_ROWS = `
   unnest($1::int4multirange) AS cells,
   LATERAL (
     SELECT * FROM cell_record_counts
     WHERE cell_id >= lower(cells) AND cell_id < upper(cells)
       AND ($2::smallint IS NULL OR month = $2)
+    OFFSET 0
   ) area`;
 
 export interface TaxonRecordCount {
@@ -32,4 +36,27 @@ export async function countAreaRecordsByTaxon(
     [formatCircleCells(circle), month],
   );
   return rows;
+}
+
+/** Returns the data sets with records inside `circle` in `month`, the most widespread first. */
+export async function listAreaDatasetKeys(
+  db: Queryable,
+  circle: Circle,
+  month: number,
+): Promise<number[]> {
+  const { rows } = await db.query<{ dataset_key: number }>(
+    `SELECT dataset_key FROM (SELECT unnest(dataset_keys) AS dataset_key FROM ${AREA_ROWS}) keys
+     GROUP BY dataset_key
+     ORDER BY count(*) DESC, dataset_key`,
+    [formatCircleCells(circle), month],
+  );
+  return rows.map((row) => row.dataset_key);
+}
+
+export async function hasAreaRecords(db: Queryable, circle: Circle): Promise<boolean> {
+  const { rows } = await db.query(`SELECT FROM ${AREA_ROWS} LIMIT 1`, [
+    formatCircleCells(circle),
+    null,
+  ]);
+  return rows.length > 0;
 }

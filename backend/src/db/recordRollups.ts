@@ -1,4 +1,5 @@
 import type { Queryable } from './pool';
+import { buildMissingRecordMaps } from './recordMaps';
 
 /**
  * Moves the records and follows of `sourceKey` to `targetKey`, so that the source taxon can be
@@ -57,4 +58,5 @@ async function refreshLineages(db: Queryable): Promise<void> {
  */
 export async function refreshRecordRollups(db: Queryable): Promise<void> {
   await refreshLineages(db);
+  await buildMissingRecordMaps(db);
 }
