@@ -10,7 +10,7 @@ CREATE TABLE record_imports (
 
 -- A data set whose rows have different licences has one row here for each licence.
 CREATE TABLE datasets (
-  dataset_key integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  dataset_key integer PRIMARY KEY,
   external_id text NOT NULL,
   licence text NOT NULL,
   source text NOT NULL,

@@ -23,3 +23,26 @@ export async function listDatasetCredits(
   );
   return rows;
 }
+
+export interface Dataset extends DatasetCredit {
+  key: number;
+  externalId: string;
+}
+
+export async function listDatasets(db: Queryable): Promise<Dataset[]> {
+  const { rows } = await db.query<Dataset>(
+    `SELECT dataset_key AS key, external_id AS "externalId", licence, source
+     FROM datasets ORDER BY dataset_key`,
+  );
+  return rows;
+}
+
+export async function upsertDatasets(db: Queryable, datasets: readonly Dataset[]): Promise<void> {
+  await db.query(
+    `INSERT INTO datasets (dataset_key, external_id, licence, source)
+     SELECT * FROM json_to_recordset($1) AS (key integer, "externalId" text, licence text, source text)
+     ON CONFLICT (dataset_key) DO UPDATE SET source = excluded.source
+     WHERE datasets.source <> excluded.source`,
+    [JSON.stringify(datasets)],
+  );
+}

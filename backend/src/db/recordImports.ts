@@ -22,3 +22,19 @@ export function getImportRange(db: Queryable, since: Date): Promise<ImportRange>
     [since],
   );
 }
+
+/**
+ * Adds an import and returns its key. The transaction must hold the catalogue lock. The index time
+ * is greater than every earlier one, even if the server's clock was set back.
+ */
+export async function addRecordImport(db: Queryable): Promise<number> {
+  const { importKey } = await querySingleRow<{ importKey: number }>(
+    db,
+    `INSERT INTO record_imports (import_key, indexed_at)
+     SELECT coalesce(max(import_key), 0) + 1,
+       greatest(clock_timestamp(), max(indexed_at) + interval '1 millisecond')
+     FROM record_imports
+     RETURNING import_key AS "importKey"`,
+  );
+  return importKey;
+}
