@@ -95,6 +95,28 @@ export default defineConfig(
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
+    // Playwright requires a destructuring pattern, even for a fixture without dependencies.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
+    // A wrapper is asynchronous on every platform if it is asynchronous on one.
+    files: ['mobile/src/platform/**'],
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
+    files: ['mobile/src/**', 'contract/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'toSorted',
+          message: 'Not every Hermes release has it. Use [...array].sort().',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/src/lib/**'],
     rules: {
       'no-restricted-imports': [

@@ -1,0 +1,51 @@
+/** Packages that publish ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@op-engineering',
+  '@shopify/flash-list',
+  'nativewind',
+  'd3-',
+  'internmap',
+  'concaveman',
+  'quickselect',
+  'rbush',
+  'robust-predicates',
+  'tinyqueue',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    resolver: '<rootDir>/test/support/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/nativeModules.ts',
+      '<rootDir>/test/support/setup.ts',
+    ],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/@react-native/babel-preset/',
+      '/react-native-reanimated/plugin/',
+    ],
+    moduleNameMapper: {
+      '^~/(.*)$': '<rootDir>/src/$1',
+      '\\.css$': '<rootDir>/test/support/emptyModule.js',
+      '^axios$': require.resolve('axios'),
+    },
+    testPathIgnorePatterns: ['<rootDir>/test/build/'],
+  };
+}
+
+// Component tests (.tsx) run under both presets. Other tests do not depend on the platform.
+module.exports = {
+  projects: [
+    createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
+    createProject('android', ['<rootDir>/test/**/*.test.tsx']),
+  ],
+  testTimeout: 60_000,
+};

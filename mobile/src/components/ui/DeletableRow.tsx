@@ -1,0 +1,81 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from './Icon';
+
+interface DeletableRowProps {
+  /** Names the item in the delete button's accessible label. */
+  itemName: string;
+  onPress: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** A pressable list row. Swiping left reveals a delete button. */
+export function DeletableRow({ itemName, onPress, onDelete, children }: DeletableRowProps) {
+  const { t } = useTranslation();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // Releasing a swipe also fires the row's onPress.
+  const isDraggingRef = useRef(false);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const startDrag = () => {
+    isDraggingRef.current = true;
+  };
+  const endDrag = () => {
+    isDraggingRef.current = false;
+  };
+  const handlePress = () => {
+    if (isDraggingRef.current) {
+      return;
+    }
+    if (isOpen) {
+      swipeableRef.current?.close();
+    } else {
+      onPress();
+    }
+  };
+  const handleDelete = () => {
+    // A virtualized list reuses this component for another item.
+    swipeableRef.current?.close();
+    onDelete();
+  };
+  const renderDeleteButton = () => (
+    <Pressable
+      role="button"
+      aria-label={t('common.actions.deleteNamed', { name: itemName })}
+      aria-hidden={!isOpen}
+      disabled={!isOpen}
+      onPress={handleDelete}
+      className="w-20 items-center justify-center bg-red-600 active:opacity-70"
+    >
+      <Icon name="trash-outline" size={24} color="white" />
+    </Pressable>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={startDrag}
+      onSwipeableCloseStartDrag={startDrag}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpen={endDrag}
+      onSwipeableClose={endDrag}
+    >
+      <Pressable
+        role="button"
+        accessibilityActions={[{ name: 'delete', label: t('common.actions.delete') }]}
+        onAccessibilityAction={() => onDelete()}
+        onPress={handlePress}
+        className="border-b border-inset bg-surface active:bg-inset"
+      >
+        {children}
+      </Pressable>
+    </Swipeable>
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { usePalette } from './usePalette';
+
+export function LoadingState() {
+  const { t } = useTranslation();
+  return (
+    <View className="grow items-center justify-center p-8">
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={usePalette().accent}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  label: string;
+}
+
+export function ProgressBar({ fraction, label }: ProgressBarProps) {
+  const percent = Math.round(100 * Math.min(fraction, 1));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 overflow-hidden rounded-full bg-outline"
+    >
+      <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

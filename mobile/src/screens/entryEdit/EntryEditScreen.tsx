@@ -1,0 +1,3 @@
+export function EntryEditScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FollowCreateScreen() {
+  return null;
+}

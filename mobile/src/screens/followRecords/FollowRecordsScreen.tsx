@@ -1,0 +1,3 @@
+export function FollowRecordsScreen() {
+  return null;
+}

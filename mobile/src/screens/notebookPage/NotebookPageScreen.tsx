@@ -1,0 +1,3 @@
+export function NotebookPageScreen() {
+  return null;
+}

@@ -1,0 +1,29 @@
+import { rmSync } from 'node:fs';
+
+import { deleteDatabase } from '~/db/database';
+import { initializeI18n } from '~/i18n';
+import { deletePhotoFile, listPhotoFileNames } from '~/platform/photoFiles';
+import { setApiClients } from '~/stores/apiClients';
+import { useNetworkStore } from '~/stores/network';
+import { usePreferenceStore } from '~/stores/preferences';
+import { useToastStore } from '~/stores/toast';
+
+import { DATABASE_DIRECTORY } from './databaseDirectory';
+import { setScenario, transport } from './standIns';
+import { createStandInClients } from '../../../dev/stand-ins/apiClients';
+
+beforeAll(initializeI18n);
+
+// Each test starts as a fresh install that is online, with the default stand-in responses.
+beforeEach(async () => {
+  await deleteDatabase();
+  await Promise.all((await listPhotoFileNames()).map(deletePhotoFile));
+  useNetworkStore.setState(useNetworkStore.getInitialState());
+  usePreferenceStore.setState(usePreferenceStore.getInitialState());
+  useToastStore.setState(useToastStore.getInitialState());
+  setScenario({});
+  transport.requestLog.length = 0;
+  setApiClients(createStandInClients(transport));
+});
+
+afterAll(() => rmSync(DATABASE_DIRECTORY, { recursive: true }));
