@@ -1,3 +1,8 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const MOCKS_DIRECTORY = path.join(__dirname, 'test/support/mocks');
+
 /** Packages that publish ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -24,7 +29,7 @@ function createProject(platform, testMatch) {
     resolver: '<rootDir>/test/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
-      '<rootDir>/test/support/nativeModules.ts',
+      ...readdirSync(MOCKS_DIRECTORY).map((fileName) => path.join(MOCKS_DIRECTORY, fileName)),
       '<rootDir>/test/support/setup.ts',
     ],
     transformIgnorePatterns: [

@@ -4,7 +4,7 @@
 jest.mock('@op-engineering/op-sqlite', () => {
   const packagePath = require.resolve('@op-engineering/op-sqlite/package.json');
   const nodeBuild = jest.requireActual(packagePath.replace('package.json', 'node/dist/index.js'));
-  const { DATABASE_DIRECTORY } = jest.requireActual('./databaseDirectory');
+  const { DATABASE_DIRECTORY } = jest.requireActual('../databaseDirectory');
   return {
     open: ({ name }: { name: string }) => nodeBuild.open({ name, location: DATABASE_DIRECTORY }),
   };
