@@ -3,6 +3,7 @@ import { normalizeSearchText, type Taxon } from '@spoorbook/contract';
 import type { SpeciesApi } from '~/api/speciesApi';
 import { RequestError } from '~/lib/requestError';
 
+import { RED_FOX_FACTS } from './facts';
 import { SAMPLE_TAXA } from './taxa';
 import type { StandInTransport } from './transport';
 
@@ -36,7 +37,7 @@ export function createStandInSpeciesApi(transport: StandInTransport): SpeciesApi
     getTaxon: (taxonId, signal) =>
       transport.sendRequest('getTaxon', { taxonId }, signal, () => ({
         taxon: getSampleTaxon(taxonId),
-        facts: [],
+        facts: RED_FOX_FACTS.filter((fact) => fact.taxonId === taxonId),
       })),
     getRecords: (taxonId, query, signal) =>
       transport.sendRequest('getRecords', { taxonId, ...query }, signal, () => ({
