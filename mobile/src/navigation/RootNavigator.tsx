@@ -37,6 +37,8 @@ export function RootNavigator() {
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         screenOptions={({ route }) => ({
           title: route.name === 'Tabs' ? t('common.appName') : t(`common.screens.${route.name}`),
+          // On iOS 26 the back gesture covers the screen by default, and competes with maps and sliders.
+          fullScreenGestureEnabled: false,
           headerBackButtonDisplayMode: 'minimal',
           headerTitleStyle: { fontSize: 18, fontWeight: '600' },
         })}

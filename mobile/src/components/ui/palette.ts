@@ -16,6 +16,9 @@ const LIGHT_PALETTE = {
   active: '#059669',
   favourite: '#F59E0B',
   danger: '#DC2626',
+  water: '#D6E9F2',
+  land: '#FBFBF7',
+  route: '#C2410C',
   white: '#FFFFFF',
 };
 
@@ -36,6 +39,9 @@ const DARK_PALETTE: Palette = {
   active: '#34D399',
   favourite: '#FBBF24',
   danger: '#F87171',
+  water: '#0A1622',
+  land: '#1F2937',
+  route: '#FDBA74',
   white: '#FFFFFF',
 };
 
