@@ -22,6 +22,7 @@ const environmentSchema = z.object({
   MODEL_CACHE_DIRECTORY: z.string().default(() => path.join(homedir(), '.cache', 'spoorbook')),
   IDENTIFY_THREAD_COUNT: positiveIntegerSchema.default(() => Math.min(availableParallelism(), 4)),
   ASK_WRITER_PATH: z.string().optional(),
+  ASK_WRITER_TIMEOUT_MS: positiveIntegerSchema.default(4500),
 });
 
 export type Settings = z.infer<typeof environmentSchema>;
