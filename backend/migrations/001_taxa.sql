@@ -4,7 +4,8 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 -- a TSN; the previous id then moves to taxon_aliases.
 CREATE TABLE taxa (
   taxon_key integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  id text NOT NULL UNIQUE,
+  -- Deferred, because a taxon can take over the TSN of one that it absorbs.
+  id text NOT NULL UNIQUE DEFERRABLE INITIALLY DEFERRED,
   parent_key integer REFERENCES taxa,
   rank text NOT NULL
     CHECK (rank IN ('kingdom', 'phylum', 'class', 'order', 'family', 'genus', 'species')),
@@ -16,6 +17,11 @@ CREATE TABLE taxa (
   -- 1 (met most often) to 3, for starter species.
   starter_tier smallint,
   is_commonly_observed boolean NOT NULL DEFAULT false,
+  -- Search order: 1 to 3 starter species, 4 starter higher taxa, 5 commonly observed, 6 the rest.
+  prominence smallint NOT NULL GENERATED ALWAYS AS (
+    CASE WHEN is_starter THEN coalesce(starter_tier, 4) WHEN is_commonly_observed THEN 5 ELSE 6 END
+  ) STORED,
+  -- Copied from the taxon's status fact.
   conservation_category text,
   status_source text
 );

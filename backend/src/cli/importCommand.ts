@@ -1,4 +1,7 @@
-import { formatImportReport, formatRowCounts } from './importReport';
+import { parseArgs, type ParseArgsConfig } from 'node:util';
+
+import { formatError, formatImportReport, formatRowCounts } from './importReport';
+import { ConfigurationError } from '../configurationError';
 import { createPool } from '../db/pool';
 import type { ImportOptions } from '../importers/importer';
 import { type FileReport, runImport } from '../importers/runImport';
@@ -7,6 +10,19 @@ import { prepareDatabase } from '../prepareDatabase';
 import { parseSettings } from '../settings';
 
 const PROGRESS_INTERVAL_MS = 5000;
+
+/** Parses the process's arguments. Prints `usage` for --help and for an invalid argument. */
+export function parseCommandLine<Config extends ParseArgsConfig>(config: Config, usage: string) {
+  if (process.argv.includes('--help')) {
+    console.log(usage);
+    process.exit(0);
+  }
+  try {
+    return parseArgs(config);
+  } catch (error) {
+    throw new ConfigurationError(`${formatError(error)}\n\n${usage}`);
+  }
+}
 
 /** Imports `locations` into DATABASE_URL, with progress on stderr and the report on stdout. */
 export async function runImportCommand(

@@ -1,6 +1,4 @@
-import { parseArgs } from 'node:util';
-
-import { runImportCommand } from './importCommand';
+import { parseCommandLine, runImportCommand } from './importCommand';
 import { ConfigurationError, runEntryPoint } from '../configurationError';
 
 const USAGE = `Usage: npm run data:import -- [OPTION…] PATH…
@@ -10,27 +8,17 @@ PATH is a file, a gzip, ZIP or tar archive, a directory or an HTTP(S) URL.
   --allow-non-commercial  Also import rows and photos whose licence forbids commercial use
   --download-photos       Download the photos listed in an archive's multimedia table`;
 
-function parseArguments() {
-  try {
-    return parseArgs({
+await runEntryPoint(async () => {
+  const { values, positionals } = parseCommandLine(
+    {
       allowPositionals: true,
       options: {
         'allow-non-commercial': { type: 'boolean' },
         'download-photos': { type: 'boolean' },
-        help: { type: 'boolean' },
       },
-    });
-  } catch (error) {
-    throw new ConfigurationError(`${String(error)}\n\n${USAGE}`);
-  }
-}
-
-await runEntryPoint(async () => {
-  const { values, positionals } = parseArguments();
-  if (values.help) {
-    console.log(USAGE);
-    return;
-  }
+    },
+    USAGE,
+  );
   if (positionals.length === 0) {
     throw new ConfigurationError(USAGE);
   }

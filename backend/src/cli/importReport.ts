@@ -5,7 +5,7 @@ function formatCount(count: number): string {
 }
 
 /** Includes the causes, because `fetch` reports every network error as "fetch failed". */
-function formatError(error: unknown): string {
+export function formatError(error: unknown): string {
   if (!(error instanceof Error)) {
     return String(error);
   }

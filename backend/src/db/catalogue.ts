@@ -59,3 +59,7 @@ export async function readCatalogue(db: Queryable) {
     synonyms: await readReferences('SELECT scientific_name, taxon_key FROM taxon_synonyms'),
   };
 }
+
+export async function setStarterChecksum(db: Queryable, checksum: string): Promise<void> {
+  await db.query('UPDATE catalogue_state SET starter_checksum = $1', [checksum]);
+}

@@ -2,6 +2,9 @@ import type pg from 'pg';
 
 import { type CatalogueTaxon, getCatalogueState, type TaxonReference } from './catalogue';
 import { queryStagedRows } from './copyRows';
+import { refreshRecordRollups } from './recordRollups';
+import { mergeTaxa } from './taxonMerges';
+import { addSearchNames, refreshSearchIndex } from './taxonSearch';
 
 interface CatalogueChanges {
   /** Added and updated taxa. */
@@ -53,10 +56,23 @@ async function upsertTaxa(client: pg.ClientBase, taxa: CatalogueTaxon[]): Promis
   );
 }
 
+function listOwnNames({ key, scientificName, commonName }: CatalogueTaxon): TaxonReference[] {
+  const names = commonName === null ? [scientificName] : [scientificName, commonName];
+  return names.map((name) => [name, key]);
+}
+
+/** Removes aliases that have become a taxon's id, and synonyms that have become a species' name. */
+async function removeSupersededReferences(client: pg.ClientBase): Promise<void> {
+  await client.query(`
+    DELETE FROM taxon_aliases USING taxa WHERE alias_id = id;
+    DELETE FROM taxon_synonyms synonym USING taxa
+    WHERE synonym.scientific_name = taxa.scientific_name`);
+}
+
 /** Writes `changes` and returns the catalogue's revision, which increases if any taxon changed. */
 export async function saveCatalogueChanges(
   client: pg.ClientBase,
-  { taxa, aliases, synonyms, merges }: CatalogueChanges,
+  { taxa, aliases, synonyms, vernacularNames, merges }: CatalogueChanges,
   lastKey: number,
 ): Promise<number> {
   await upsertTaxa(client, [...taxa]);
@@ -74,7 +90,15 @@ export async function saveCatalogueChanges(
     `INSERT INTO taxon_synonyms SELECT * FROM staged
      ON CONFLICT (scientific_name) DO UPDATE SET taxon_key = excluded.taxon_key`,
   );
+  const searchNames = [...[...taxa].flatMap(listOwnNames), ...synonyms, ...vernacularNames];
+  await addSearchNames(client, searchNames);
+  await mergeTaxa(client, merges);
+  if (searchNames.length > 0) {
+    await refreshSearchIndex(client);
+  }
   if (taxa.size + aliases.size + synonyms.size + merges.size > 0) {
+    await removeSupersededReferences(client);
+    await refreshRecordRollups(client);
     await client.query(`SELECT setval('taxa_taxon_key_seq', $1)`, [lastKey]);
     await client.query('UPDATE catalogue_state SET revision = revision + 1');
   }

@@ -1,14 +1,20 @@
-import { type Fact, FACT_KIND_BY_TOPIC } from '@spoorbook/contract';
+import { type Fact, FACT_KIND_BY_TOPIC, factTopicSchema } from '@spoorbook/contract';
 
 import type { Queryable } from './pool';
 
+/** Returns a taxon's facts in topic order. Where sources overlap, only the preferred one is listed. */
 export async function listFacts(db: Queryable, taxonKey: number): Promise<Fact[]> {
-  const { rows } = await db.query<Omit<Fact, 'kind'>>(
-    `SELECT facts.id, taxa.id AS "taxonId", topic, value, unit, source, licence
-     FROM facts JOIN taxa USING (taxon_key)
-     WHERE taxon_key = $1
-     ORDER BY topic, source, discriminator`,
-    [taxonKey],
-  );
+  const { rows } = await db.query<Omit<Fact, 'kind'>>({
+    name: 'list-facts',
+    text: `
+      SELECT fact.id, taxa.id AS "taxonId", topic, value, unit, source, licence
+      FROM (
+        SELECT *, rank() OVER (PARTITION BY topic ORDER BY precedence) AS source_rank
+        FROM facts WHERE taxon_key = $1
+      ) fact JOIN taxa USING (taxon_key)
+      WHERE source_rank = 1
+      ORDER BY array_position($2, topic), source, discriminator`,
+    values: [taxonKey, factTopicSchema.options],
+  });
   return rows.map((row) => ({ ...row, kind: FACT_KIND_BY_TOPIC[row.topic] }));
 }

@@ -43,6 +43,8 @@ export interface Importer {
 
 interface TableFormat {
   formatName: string;
+  /** Whether the format comes from a spreadsheet, which quotes cells even between tabs. */
+  isAlwaysQuoted?: boolean;
   matchesTable: (table: Table) => boolean;
   importTable: (table: Table, context: ImportContext) => Promise<void>;
 }
@@ -52,7 +54,9 @@ export function createTableImporter(format: TableFormat): Importer {
   return {
     formatName: format.formatName,
     createTask: ({ tables }) => {
-      const table = tables.find(format.matchesTable);
+      const table = tables
+        .filter(({ keepsQuotes }) => !(keepsQuotes && format.isAlwaysQuoted))
+        .find(format.matchesTable);
       return table && ((context) => format.importTable(table, context));
     },
   };

@@ -1,3 +1,5 @@
+export const UNKNOWN_SPECIES = 'species not in the catalogue';
+
 /** How many rows of a file were taken, and how many were skipped for each reason. */
 export class RowCounts {
   takenCount = 0;
@@ -17,6 +19,15 @@ export class RowCounts {
     if (rowCount > 0) {
       const previousCount = this.skippedCountByReason.get(reason) ?? 0;
       this.skippedCountByReason.set(reason, previousCount + rowCount);
+    }
+  }
+
+  /** Counts one row, as taken if `skipReason` is undefined. */
+  addRow(skipReason: string | undefined, example: string): void {
+    if (skipReason === undefined) {
+      this.addTaken();
+    } else {
+      this.addSkippedExample(skipReason, example);
     }
   }
 

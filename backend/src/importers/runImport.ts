@@ -59,7 +59,11 @@ export async function runImport(
         failures.push({ fileName, error });
       }
     }
-    return { importedFiles, ignoredFileNames, failures };
+    return {
+      importedFiles,
+      ignoredFileNames: ignoredFileNames.filter((name) => !workspace.companionPaths.has(name)),
+      failures,
+    };
   } finally {
     workspace.close();
   }

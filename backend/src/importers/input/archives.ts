@@ -7,7 +7,7 @@ import { createGunzip } from 'node:zlib';
 import { fileTypeFromBuffer } from 'file-type';
 import { extract } from 'tar-stream';
 
-import { type InputFile, readFileStart, transformStream } from './inputFile';
+import { type InputFile, readStreamStart, transformStream } from './inputFile';
 import type { Workspace } from './workspace';
 import { ImportError } from '../importError';
 
@@ -95,7 +95,8 @@ export async function unpackFile(
     return files;
   };
 
-  const fileType = await fileTypeFromBuffer(await readFileStart(file, SIGNATURE_BYTE_COUNT));
+  const signature = await readStreamStart(await file.open(), SIGNATURE_BYTE_COUNT);
+  const fileType = await fileTypeFromBuffer(signature);
   switch (fileType?.ext) {
     case 'gz':
     case 'tar.gz':

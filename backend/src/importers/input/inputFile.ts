@@ -15,9 +15,11 @@ export function transformStream(source: Readable, transform: Transform): Readabl
   return pipeline(source, transform, () => undefined);
 }
 
-/** Reads the first `byteCount` bytes of `file`, or all of a shorter file. */
-export async function readFileStart(file: InputFile, byteCount: number): Promise<Buffer> {
-  const stream: AsyncIterable<Buffer> = await file.open();
+/** Reads the first `byteCount` bytes of `stream`, or all of a shorter stream, and closes it. */
+export async function readStreamStart(
+  stream: AsyncIterable<Buffer>,
+  byteCount: number,
+): Promise<Buffer> {
   const chunks: Buffer[] = [];
   let length = 0;
   for await (const chunk of stream) {

@@ -14,18 +14,20 @@ async function isRegularFile(filePath: string): Promise<boolean> {
   return stats?.isFile() ?? false;
 }
 
-export function createDiskFile(diskPath: string, name = diskPath): DiskFile {
+function createDiskFile(diskPath: string, workspace: Workspace): DiskFile {
   return {
-    name,
+    name: diskPath,
     diskPath,
     open: () => Promise.resolve(createReadStream(diskPath)),
     findSibling: async (relativePath) => {
       const siblingPath = path.join(path.dirname(diskPath), relativePath);
       const isOutsideDirectory = path.normalize(relativePath).split(path.sep).includes('..');
       const isValid = !isOutsideDirectory && !path.isAbsolute(relativePath);
-      return isValid && (await isRegularFile(siblingPath))
-        ? createDiskFile(siblingPath)
-        : undefined;
+      if (!isValid || !(await isRegularFile(siblingPath))) {
+        return undefined;
+      }
+      workspace.companionPaths.add(siblingPath);
+      return createDiskFile(siblingPath, workspace);
     },
   };
 }
@@ -33,16 +35,17 @@ export function createDiskFile(diskPath: string, name = diskPath): DiskFile {
 /** Lists the files at `location`, which is a file, a directory or an HTTP(S) URL. */
 export async function listFiles(location: string, workspace: Workspace): Promise<DiskFile[]> {
   if (isDownloadUrl(location)) {
-    return [createDiskFile(await workspace.writeFile(await openDownload(location)), location)];
+    const diskPath = await workspace.writeFile(await openDownload(location));
+    return [{ ...createDiskFile(diskPath, workspace), name: location }];
   }
   if (!(await stat(location)).isDirectory()) {
-    return [createDiskFile(path.normalize(location))];
+    return [createDiskFile(path.normalize(location), workspace)];
   }
   const files: DiskFile[] = [];
   for (const relativePath of (await readdir(location, { recursive: true })).sort()) {
     const filePath = path.join(location, relativePath);
     if (!isHiddenPath(relativePath) && (await isRegularFile(filePath))) {
-      files.push(createDiskFile(filePath));
+      files.push(createDiskFile(filePath, workspace));
     }
   }
   return files;

@@ -1,6 +1,7 @@
 import { DecodeStream } from 'encoding-sniffer';
 
 import { type InputFile, transformStream } from './inputFile';
+import { ImportError } from '../importError';
 
 const SAMPLE_LENGTH = 64 * 1024;
 
@@ -23,4 +24,12 @@ export async function readTextSample(file: InputFile, encoding?: string): Promis
     }
   }
   return sample;
+}
+
+/** Returns `text`, which is about to be stored. Throws if the file's bytes were not valid UTF-8. */
+export function requireDecodedText(text: string): string {
+  if (text.includes('\uFFFD')) {
+    throw new ImportError(`"${text}" is not valid UTF-8; save the file as UTF-8`);
+  }
+  return text.normalize('NFC').replace(/\s+/g, ' ');
 }

@@ -9,6 +9,8 @@ import { openPromise, type ZipFile } from 'yauzl';
 
 /** Owns the temporary files and the open archives of one import run. */
 export class Workspace {
+  /** The files on disk that an importer has used along with the file that it recognized. */
+  readonly companionPaths = new Set<string>();
   private readonly directory = mkdtempSync(path.join(tmpdir(), 'spoorbook-import-'));
   private readonly zipFiles: ZipFile[] = [];
 

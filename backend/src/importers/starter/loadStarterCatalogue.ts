@@ -1,56 +1,49 @@
-import { readdir, readFile } from 'node:fs/promises';
-
-import { parse } from 'csv-parse/sync';
+import { conservationCategorySchema } from '@spoorbook/contract';
 import type pg from 'pg';
 
+import { applyStarterTaxa } from './applyStarterTaxa';
+import {
+  parseStarterFacts,
+  parseStarterTaxa,
+  readStarterFiles,
+  STARTER_DIRECTORY,
+  type StarterFact,
+} from './starterFiles';
+import { getCatalogueState, lockCatalogue, setStarterChecksum } from '../../db/catalogue';
+import { saveStarterFacts, type SourcedFact } from '../../db/factUpdates';
 import { runTransaction } from '../../db/pool';
+import { createFact, createStatusFact } from '../facts/factSources';
+import { Catalogue } from '../taxonomy/catalogue';
 
-const CATALOGUE_DIRECTORY = new URL('../../../catalogue/', import.meta.url);
-
-type CatalogueRow = Record<string, string>;
-
-async function readCatalogueFile(relativePath: string): Promise<CatalogueRow[]> {
-  return parse<CatalogueRow>(await readFile(new URL(relativePath, CATALOGUE_DIRECTORY)), {
-    columns: true,
-  });
+function toSourcedFact(catalogue: Catalogue, fact: StarterFact): SourcedFact {
+  const species = catalogue.findSpecies(fact.scientific_name);
+  if (species === undefined) {
+    throw new Error(`facts.csv names ${fact.scientific_name}, which is not a starter species`);
+  }
+  return fact.topic === 'status'
+    ? createStatusFact(fact.source, species.key, conservationCategorySchema.parse(fact.value))
+    : createFact(fact.source, species.key, fact.topic, fact.value);
 }
 
-async function readCatalogueRows(): Promise<CatalogueRow[]> {
-  const fileNames = await readdir(new URL('species', CATALOGUE_DIRECTORY));
-  const paths = ['higher-taxa.csv', ...fileNames.map((fileName) => `species/${fileName}`)];
-  return (await Promise.all(paths.map(readCatalogueFile))).flat();
-}
-
-/** Loads the starter catalogue into a database that has no taxa. */
-export async function loadStarterCatalogue(pool: pg.Pool): Promise<void> {
+/** Applies the starter catalogue in `directory`, unless the database already has this version. */
+export async function loadStarterCatalogue(
+  pool: pg.Pool,
+  directory = STARTER_DIRECTORY,
+): Promise<void> {
+  const files = await readStarterFiles(directory);
+  // Checked before locking, so that a backend can start while a long import holds the lock.
+  if ((await getCatalogueState(pool)).starterChecksum === files.checksum) {
+    return;
+  }
   await runTransaction(pool, async (client) => {
-    const { rowCount } = await client.query(
-      'UPDATE catalogue_state SET revision = 1 WHERE revision = 0',
-    );
-    if (rowCount === 0) {
+    if ((await lockCatalogue(client)).starterChecksum === files.checksum) {
       return;
     }
-    await client.query(
-      `CREATE TEMPORARY TABLE starter ON COMMIT DROP AS
-       SELECT coalesce(rank, 'species') AS rank, scientific_name, tsn, common_name, member_name,
-         tier, synonyms, coalesce(parent_rank, 'genus') AS parent_rank,
-         coalesce(parent_name, split_part(scientific_name, ' ', 1)) AS parent_name
-       FROM json_to_recordset($1) AS (rank text, scientific_name text, tsn text, common_name text,
-         member_name text, tier smallint, synonyms text, parent_rank text, parent_name text)`,
-      [JSON.stringify(await readCatalogueRows())],
-    );
-    await client.query(`
-      INSERT INTO taxa (id, rank, scientific_name, common_name, member_name, is_starter, starter_tier)
-      SELECT coalesce(nullif(tsn, ''), 'sb-' || rank || '-' || replace(lower(scientific_name), ' ', '-')),
-        rank, scientific_name, nullif(common_name, ''), nullif(member_name, ''), true, tier
-      FROM starter;
-      ANALYZE taxa, starter;
-      UPDATE taxa SET parent_key = parent.taxon_key
-      FROM starter JOIN taxa parent
-        ON (parent.rank, parent.scientific_name) = (starter.parent_rank, starter.parent_name)
-      WHERE (taxa.rank, taxa.scientific_name) = (starter.rank, starter.scientific_name);
-      INSERT INTO taxon_synonyms
-      SELECT unnest(string_to_array(synonyms, '|')), taxon_key
-      FROM starter JOIN taxa USING (rank, scientific_name)`);
+    const catalogue = await Catalogue.load(client);
+    applyStarterTaxa(catalogue, parseStarterTaxa(files));
+    await catalogue.save(client);
+    const facts = parseStarterFacts(files).map((fact) => toSourcedFact(catalogue, fact));
+    await saveStarterFacts(client, facts);
+    await setStarterChecksum(client, files.checksum);
   });
 }

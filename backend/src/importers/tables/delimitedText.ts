@@ -66,25 +66,12 @@ export function createDelimitedSource(
   };
 }
 
-/**
- * Publishers' tab-separated files have no quoting and contain stray quotes, while a spreadsheet
- * quotes cells that span lines. Quoting is assumed only if it makes ragged rows rectangular.
- */
-function hasQuotedTabs(sample: string): boolean {
-  const countRowLengths = (isQuoted: boolean) => {
-    const { data } = Papa.parse<Row>(sample, getParserOptions({ delimiter: '\t', isQuoted }));
-    return new Set(data.slice(0, -1).map((row) => row.length)).size;
-  };
-  return countRowLengths(true) < countRowLengths(false);
-}
-
-/** Returns one reading of `file` for each common delimiter. `sample` is the start of its text. */
+/** Returns the possible readings of `file`, whose text starts with `sample`. */
 export function listDelimitedSources(file: InputFile, sample: string): RowSource[] {
-  const dialects: Dialect[] = [
-    { delimiter: '\t', isQuoted: hasQuotedTabs(sample) },
-    { delimiter: ',', isQuoted: true },
-    { delimiter: ';', isQuoted: true },
-    { delimiter: '|', isQuoted: true },
-  ];
+  const dialects = ['\t', ',', ';', '|'].map((delimiter) => ({ delimiter, isQuoted: true }));
+  // Tab-separated Darwin Core has no quoting and contains stray quotes, so that reading comes first.
+  if (!sample.startsWith('"')) {
+    dialects.unshift({ delimiter: '\t', isQuoted: false });
+  }
   return dialects.map((dialect) => createDelimitedSource(file, sample, dialect));
 }

@@ -4,6 +4,8 @@ import type { RowCounts } from '../rowCounts';
 
 const MISSING_VALUE_PATTERN = /^(#?N\/?A|NULL|NaN|\\N|[-–—])$/i;
 const MAX_MISSING_VALUE_LENGTH = 4;
+const QUOTED_CELL_PATTERN = /^"([^"]|"")*"$/;
+const UNCLOSED_QUOTE_PATTERN = /^"([^"]|"")*$/;
 
 export type Row = readonly string[];
 
@@ -71,6 +73,10 @@ export class Table {
     return this.layout.archive;
   }
 
+  get keepsQuotes(): boolean {
+    return this.source.keepsQuotes;
+  }
+
   /** Whether the table has every one of the columns `names`. */
   hasColumns(...names: string[]): boolean {
     return names
@@ -96,6 +102,12 @@ export class Table {
     };
   }
 
+  /** Returns the id that links `row` to the core of its archive, or '' outside an archive. */
+  readCoreId(row: Row): string {
+    const idIndex = this.archive?.idIndex;
+    return idIndex === undefined ? '' : this.cleanCell(row[idIndex] ?? '');
+  }
+
   /** Parses a cell in the table's number format. Returns NaN if it is empty, invalid or ambiguous. */
   parseNumber(text: string): number {
     this.decimalSeparator ??= detectDecimalSeparator(this.source.sampleRows.flat());
@@ -112,6 +124,12 @@ export class Table {
         rowNumber++;
         if (rowNumber <= this.layout.dataStartIndex || row.every(isBlank)) {
           return false;
+        }
+        const isShort = row.length < this.columnNames.length;
+        if (isShort && this.keepsQuotes && UNCLOSED_QUOTE_PATTERN.test(row.at(-1) ?? '')) {
+          throw new ImportError(
+            `row ${rowNumber} has a line break in a cell; save the file as CSV`,
+          );
         }
         if (row.length > columnCount && !row.slice(columnCount).every(isBlank)) {
           counts.addSkippedExample('more fields than the header', `row ${rowNumber}`);
@@ -131,7 +149,7 @@ export class Table {
 
   private cleanCell(cell: string): string {
     let value = cell.trim();
-    if (this.source.keepsQuotes && value.startsWith('"') && /^"([^"]|"")*"$/.test(value)) {
+    if (this.source.keepsQuotes && value.startsWith('"') && QUOTED_CELL_PATTERN.test(value)) {
       value = value.slice(1, -1).replaceAll('""', '"').trim();
     }
     const isMissing = value.length <= MAX_MISSING_VALUE_LENGTH && MISSING_VALUE_PATTERN.test(value);

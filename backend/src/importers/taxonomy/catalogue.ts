@@ -1,7 +1,7 @@
 import type { Rank } from '@spoorbook/contract';
 import type pg from 'pg';
 
-import { parseBinomial } from './scientificName';
+import { parseBinomial, raiseSubspecies } from './scientificName';
 import { type CatalogueTaxon, readCatalogue } from '../../db/catalogue';
 import { createEmptyChanges, saveCatalogueChanges } from '../../db/catalogueChanges';
 
@@ -9,7 +9,6 @@ interface NewTaxon {
   rank: Rank;
   scientificName: string;
   parent: CatalogueTaxon | undefined;
-  tsn?: string;
 }
 
 type TaxonUpdate = Partial<Omit<CatalogueTaxon, 'key' | 'id' | 'rank'>>;
@@ -64,9 +63,14 @@ export class Catalogue {
 
   /** Resolves an accepted name or a synonym, with or without its author and subspecies. */
   findSpecies(name: string): CatalogueTaxon | undefined {
-    const binomial = parseBinomial(name.toLowerCase()) ?? '';
+    const binomial = parseBinomial(name.toLowerCase());
+    if (binomial === undefined) {
+      return undefined;
+    }
     return (
-      this.listByName('species', binomial)[0] ?? this.findByKey(this.keysBySynonym.get(binomial))
+      this.listByName('species', raiseSubspecies(name) ?? binomial)[0] ??
+      this.listByName('species', binomial)[0] ??
+      this.findByKey(this.keysBySynonym.get(binomial))
     );
   }
 
@@ -75,10 +79,10 @@ export class Catalogue {
     return parent === undefined || parent.rank === rank ? parent : this.findAncestor(parent, rank);
   }
 
-  addTaxon({ rank, scientificName, parent, tsn }: NewTaxon): CatalogueTaxon {
+  addTaxon({ rank, scientificName, parent }: NewTaxon): CatalogueTaxon {
     const taxon: CatalogueTaxon = {
       key: ++this.lastKey,
-      id: tsn ?? this.createProvisionalId(rank, scientificName),
+      id: this.createProvisionalId(rank, scientificName),
       parentKey: parent?.key ?? null,
       rank,
       scientificName,
@@ -106,20 +110,26 @@ export class Catalogue {
   }
 
   /** Makes `tsn` the id of `taxon`, or an alias if it has a TSN. Ignores another taxon's TSN. */
-  assignTsn(taxon: CatalogueTaxon, tsn: string): void {
-    if ((this.findById(tsn) ?? taxon) !== taxon) {
+  assignTsn(taxon: CatalogueTaxon, tsn: string | undefined): void {
+    if (tsn === undefined || (this.findById(tsn) ?? taxon) !== taxon) {
       return;
     }
-    if (hasTsn(taxon)) {
-      if (!this.keysById.has(tsn)) {
-        this.changes.aliases.set(tsn, taxon.key);
-      }
-    } else {
+    if (!hasTsn(taxon)) {
+      this.replaceId(taxon, tsn);
+    } else if (!this.keysById.has(tsn)) {
+      this.keysById.set(tsn, taxon.key);
+      this.changes.aliases.set(tsn, taxon.key);
+    }
+  }
+
+  /** Gives `taxon` the id `tsn`, unless that is a current id. The former id keeps resolving. */
+  replaceId(taxon: CatalogueTaxon, tsn: string): void {
+    if (this.findById(tsn)?.id !== tsn) {
       this.keepFormerId(taxon);
       taxon.id = tsn;
+      this.keysById.set(tsn, taxon.key);
       this.changes.taxa.add(taxon);
     }
-    this.keysById.set(tsn, taxon.key);
   }
 
   /** Makes the binomial `name` resolve to the species `taxon`. */

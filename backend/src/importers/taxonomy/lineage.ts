@@ -5,6 +5,7 @@ import { getGenusName, parseBinomial, parseUninomial } from './scientificName';
 import type { CatalogueTaxon } from '../../db/catalogue';
 import type { Row, Table } from '../tables/table';
 
+const RANKS_ABOVE_GENUS = ['kingdom', 'phylum', 'class', 'order', 'family'] as const;
 const ANIMAL_KINGDOM_NAMES = ['Animalia', 'Metazoa'];
 const REPTILE_ORDERS = ['Squamata', 'Testudines', 'Crocodylia', 'Sphenodontia'];
 const NON_TELEOST_ORDERS = /^(Acipenser|Polypter|Ami|Lepisoste|Semionot)iformes$/;
@@ -15,8 +16,7 @@ export type Lineage = Partial<Record<Rank, string>>;
 
 /** Creates a reader of the Darwin Core columns kingdom, phylum, class, order and family. */
 export function createLineageReader(table: Table): (row: Row) => Lineage {
-  const ranks = ['kingdom', 'phylum', 'class', 'order', 'family'] as const;
-  const readers = ranks.map((rank) => [rank, table.createColumnReader(rank)] as const);
+  const readers = RANKS_ABOVE_GENUS.map((rank) => [rank, table.createColumnReader(rank)] as const);
   return (row) =>
     Object.fromEntries(readers.map(([rank, read]) => [rank, parseUninomial(read(row))]));
 }
@@ -40,7 +40,8 @@ function getStarterClassName({ class: className, order = '' }: Lineage): string 
   }
 }
 
-function normalizeLineage(lineage: Lineage): Lineage {
+/** Translates `lineage` to the classification of the starter catalogue. */
+export function normalizeLineage(lineage: Lineage): Lineage {
   // GBIF ranks the reptile orders as classes.
   if (lineage.class !== undefined && REPTILE_ORDERS.includes(lineage.class)) {
     return { ...lineage, class: 'Reptilia', order: lineage.class };
@@ -98,6 +99,11 @@ export function isOutsideAnimalKingdom({ kingdom }: Lineage): boolean {
   return kingdom !== undefined && !ANIMAL_KINGDOM_NAMES.includes(kingdom);
 }
 
+/** A known genus is not enough to place a species: Morus is both the gannets and the mulberries. */
+function hasKnownAncestor(catalogue: Catalogue, lineage: Lineage): boolean {
+  return RANKS_ABOVE_GENUS.some((rank) => findHigherTaxon(catalogue, rank, lineage));
+}
+
 /**
  * Resolves `name` to a species, which is added with `lineage` if the catalogue lacks it. Returns
  * undefined if `name` is not a species name or `lineage` is not that of an animal.
@@ -111,8 +117,8 @@ export function findOrAddSpecies(
   if (scientificName === undefined || isOutsideAnimalKingdom(lineage)) {
     return undefined;
   }
-  const species = catalogue.findSpecies(scientificName);
-  if (species !== undefined) {
+  const species = catalogue.findSpecies(name);
+  if (species !== undefined || !hasKnownAncestor(catalogue, lineage)) {
     return species;
   }
   const parent = findOrAddLineage(catalogue, { ...lineage, genus: getGenusName(scientificName) });

@@ -21,7 +21,7 @@ export function parseBinomial(name: string): string | undefined {
   const lowerCaseEpithet = epithet.toLowerCase();
   // A capital letter marks an author, as in "Canis Linnaeus", unless the name is all capitals.
   const isAuthor =
-    AUTHOR_PARTICLE_PATTERN.test(epithet) ||
+    (AUTHOR_PARTICLE_PATTERN.test(epithet) && !name.endsWith(epithet)) ||
     (epithet !== lowerCaseEpithet && genus !== genus.toUpperCase());
   return isAuthor || QUALIFIER_PATTERN.test(lowerCaseEpithet)
     ? undefined
@@ -37,4 +37,15 @@ export function parseUninomial(name: string): string | undefined {
 
 export function getGenusName(binomial: string): string {
   return binomial.slice(0, binomial.indexOf(' '));
+}
+
+/** Returns a subspecies' name as a species: "Canis lupus familiaris" gives "Canis familiaris". */
+export function raiseSubspecies(name: string): string | undefined {
+  const match = /^([A-Z][a-z]+)[ _][a-z-]+[ _](?:(?:subsp|ssp)\. )?([a-z-]+)(?: |$)/.exec(name);
+  return match?.slice(1).join(' ');
+}
+
+/** Returns the epithet without its gender ending, which changes when a species moves genus. */
+export function getEpithetStem(binomial: string): string {
+  return binomial.slice(binomial.indexOf(' ') + 1).replace(/(e?r)?(us|um|is|ii|a|e|i)?$/, '');
 }
