@@ -1,6 +1,6 @@
 import type { Position } from '@spoorbook/contract';
 
-import type { Photo } from '~/lib/photo';
+import type { CroppedPhoto, Photo, Region } from '~/lib/photo';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
 export interface PositionColumns {
@@ -41,4 +41,36 @@ export async function insertPhoto(db: SqlExecutor, photo: Photo): Promise<void> 
       photo.position?.lon ?? null,
     ],
   );
+}
+
+export interface CroppedPhotoRow extends PhotoRow {
+  crop_json: string | null;
+}
+
+export function toCroppedPhoto(row: CroppedPhotoRow): CroppedPhoto {
+  const crop = row.crop_json === null ? null : (JSON.parse(row.crop_json) as Region);
+  return { ...toPhoto(row), crop };
+}
+
+const IS_UNREFERENCED = ['tray_photos', 'job_photos', 'entry_photos', 'draft_photos']
+  .map((table) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE photo_id = photos.id)`)
+  .join(' AND ');
+
+/** Returns true if the row was deleted. */
+export async function deletePhotoIfUnreferenced(
+  db: SqlExecutor,
+  photoId: string,
+): Promise<boolean> {
+  return (
+    (await db.execute(`DELETE FROM photos WHERE id = ? AND ${IS_UNREFERENCED}`, [photoId])) > 0
+  );
+}
+
+export async function deleteUnreferencedPhotos(db: SqlExecutor): Promise<void> {
+  await db.execute(`DELETE FROM photos WHERE ${IS_UNREFERENCED}`);
+}
+
+export async function listPhotoIds(db: SqlExecutor): Promise<string[]> {
+  const rows = await db.query<{ id: string }>('SELECT id FROM photos');
+  return rows.map(({ id }) => id);
 }

@@ -21,3 +21,43 @@ export function getPhotoFileName(photoId: string, variant: PhotoVariant): string
 
 /** A multipart file part: a file reference on phones, a Blob in the browser. */
 export type UploadPart = { uri: string; name: string; type: string } | Blob;
+
+/** A file from the camera, the library or another app: a URI on phones, a File in the browser. */
+export type ImageFile = { uri: string; name?: string } | File;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A rectangle in the pixels of an upright image. */
+export interface Region extends Size {
+  x: number;
+  y: number;
+}
+
+/** A Photo in the tray or in a Job. The crop applies to the upload, not to the stored files. */
+export interface CroppedPhoto extends Photo {
+  crop: Region | null;
+}
+
+export interface JpegOptions {
+  region: Region;
+  /** The size to which `region` is scaled. */
+  size: Size;
+  /** From 0 to 1. */
+  quality: number;
+}
+
+/** The upright pixels of an image file. The caller must call `release`. */
+export interface DecodedImage extends Size {
+  /** Transparent pixels become white. */
+  encodeJpeg(options: JpegOptions): Promise<Uint8Array<ArrayBuffer>>;
+  release(): void;
+}
+
+export type RejectionCause =
+  | { reason: 'notImage' | 'unreadable' | 'tooSmall' | 'tooLarge' | 'overLimit' }
+  | { reason: 'unsupportedFormat'; format: string };
+
+export type PhotoRejection = RejectionCause & { fileName: string | undefined };

@@ -6,15 +6,19 @@ export const JOB_TABLES = [
   )`,
   `CREATE TABLE jobs (
     id TEXT PRIMARY KEY,
-    status TEXT NOT NULL CHECK (status IN ('queued', 'sending', 'done', 'failed')),
-    attempts INTEGER NOT NULL,
+    status TEXT NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'sending', 'done', 'failed')),
+    attempts INTEGER NOT NULL DEFAULT 0,
     coarse_lat REAL,
     coarse_lon REAL,
     -- Set when the job re-identifies an existing entry.
-    entry_id TEXT REFERENCES entries ON DELETE SET NULL,
+    entry_id TEXT REFERENCES entries ON DELETE CASCADE,
     created_at TEXT NOT NULL,
-    next_attempt_at TEXT,
-    error TEXT,
+    -- Epoch milliseconds.
+    next_attempt_at INTEGER NOT NULL DEFAULT 0,
+    retry_after_at INTEGER NOT NULL DEFAULT 0,
+    error_code TEXT,
+    error_message TEXT,
+    is_read INTEGER NOT NULL DEFAULT 0,
     response_json TEXT
   )`,
   `CREATE TABLE job_photos (
@@ -24,4 +28,5 @@ export const JOB_TABLES = [
     crop_json TEXT,
     PRIMARY KEY (job_id, photo_id)
   )`,
+  'CREATE INDEX job_photos_photo_id_index ON job_photos (photo_id)',
 ];
