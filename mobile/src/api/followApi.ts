@@ -17,7 +17,8 @@ interface InstallOptions {
 
 /** `since` is the `cursor` of an earlier response. */
 export interface FollowApi {
-  putFollow(followId: string, follow: FollowRequest, options: InstallOptions): Promise<void>;
+  /** Takes no signal: the backend could apply an aborted request after a later deletion. */
+  putFollow(followId: string, follow: FollowRequest, installId: string): Promise<void>;
   deleteFollow(followId: string, options: InstallOptions): Promise<void>;
   deleteAllFollows(options: InstallOptions): Promise<void>;
   getUpdates(since: string | undefined, options: InstallOptions): Promise<FollowUpdatesResponse>;
@@ -41,9 +42,9 @@ function getFollowPath(followId: string): string {
 
 export function createFollowApi(sendRequest: SendRequest): FollowApi {
   return {
-    putFollow: (followId, follow, options) =>
+    putFollow: (followId, follow, installId) =>
       sendRequest(
-        { method: 'PUT', url: getFollowPath(followId), data: follow, ...toRequestConfig(options) },
+        { method: 'PUT', url: getFollowPath(followId), data: follow, headers: { [INSTALL_ID_HEADER]: installId } },
         emptyBodySchema,
       ),
     deleteFollow: (followId, options) =>

@@ -5,10 +5,22 @@ export const FOLLOW_TABLES = [
     centre_lat REAL NOT NULL,
     centre_lon REAL NOT NULL,
     radius_km INTEGER NOT NULL,
+    -- Records indexed up to this backend cursor are in follow_batches.
+    cursor TEXT,
     last_seen_at TEXT,
-    unread INTEGER NOT NULL DEFAULT 0,
-    sync_state TEXT NOT NULL DEFAULT 'pendingPut'
-      CHECK (sync_state IN ('pendingPut', 'synced', 'pendingDelete')),
+    sync_state TEXT NOT NULL DEFAULT 'pending'
+      CHECK (sync_state IN ('pending', 'synced', 'rejected')),
     created_at TEXT NOT NULL
   )`,
+  `CREATE TABLE follow_batches (
+    follow_id TEXT NOT NULL REFERENCES follows ON DELETE CASCADE,
+    cursor TEXT NOT NULL,
+    received_at TEXT NOT NULL,
+    is_read INTEGER NOT NULL,
+    record_count INTEGER NOT NULL,
+    response_json TEXT NOT NULL,
+    PRIMARY KEY (follow_id, cursor)
+  )`,
+  // Deleted follows that the backend may still hold.
+  'CREATE TABLE follow_deletions (follow_id TEXT PRIMARY KEY)',
 ];
