@@ -44,7 +44,12 @@ export function createFollowApi(sendRequest: SendRequest): FollowApi {
   return {
     putFollow: (followId, follow, installId) =>
       sendRequest(
-        { method: 'PUT', url: getFollowPath(followId), data: follow, headers: { [INSTALL_ID_HEADER]: installId } },
+        {
+          method: 'PUT',
+          url: getFollowPath(followId),
+          data: follow,
+          headers: { [INSTALL_ID_HEADER]: installId },
+        },
         emptyBodySchema,
       ),
     deleteFollow: (followId, options) =>

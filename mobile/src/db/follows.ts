@@ -61,6 +61,10 @@ export async function setFollowSyncState(
   await db.execute('UPDATE follows SET sync_state = ? WHERE id = ?', [syncState, followId]);
 }
 
+export async function requeueRejectedFollows(db: SqlExecutor): Promise<void> {
+  await db.execute("UPDATE follows SET sync_state = 'pending' WHERE sync_state = 'rejected'");
+}
+
 export async function setFollowCursor(
   db: SqlExecutor,
   followId: string,

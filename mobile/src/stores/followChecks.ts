@@ -2,7 +2,13 @@ import { t } from 'i18next';
 
 import { readDatabase, writeDatabase } from '~/db/database';
 import { insertFollowBatches } from '~/db/followBatches';
-import { findFollow, listFollows, setFollowCursor, setFollowSyncState } from '~/db/follows';
+import {
+  findFollow,
+  listFollows,
+  requeueRejectedFollows,
+  setFollowCursor,
+  setFollowSyncState,
+} from '~/db/follows';
 import { findTextSetting, getPreferences, saveSettings } from '~/db/settings';
 import { throwIfAborted } from '~/lib/abort';
 import { type Follow, getEarliestCursor, isCheckDue } from '~/lib/follow';
@@ -14,6 +20,7 @@ import { commitChange } from './changes';
 import { enqueueFollowTask, logUnexpectedError, sendFollowChanges } from './followSync';
 import { getInstallIdForRequest } from './installId';
 import { useNetworkStore } from './network';
+import { startRetryLoop } from './retryLoop';
 
 export function getLastFollowCheckTime(): Promise<string | undefined> {
   return readDatabase((db) => findTextSetting(db, 'followsCheckedAt'));
@@ -82,12 +89,15 @@ async function downloadUpdates(signal: AbortSignal): Promise<void> {
   );
 }
 
+async function runCheck(signal: AbortSignal): Promise<void> {
+  await writeDatabase(requeueRejectedFollows);
+  await sendFollowChanges(signal);
+  await downloadUpdates(signal);
+}
+
 /** Checks every Follow for new records, whenever the last check was. */
 export function checkFollowsNow(): Promise<void> {
-  return enqueueFollowTask(async (signal) => {
-    await sendFollowChanges(signal);
-    await downloadUpdates(signal);
-  });
+  return enqueueFollowTask(runCheck);
 }
 
 /**
@@ -99,11 +109,13 @@ export async function checkFollowsIfDue(): Promise<void> {
     return;
   }
   await enqueueFollowTask(async (signal) => {
-    await sendFollowChanges(signal);
-    if (isCheckDue(await getLastFollowCheckTime(), new Date())) {
-      await downloadUpdates(signal);
-    }
+    const isDue = isCheckDue(await getLastFollowCheckTime(), new Date());
+    await (isDue ? runCheck(signal) : sendFollowChanges(signal));
   }).catch(logUnexpectedError);
+}
+
+export function startFollowChecks(): () => void {
+  return startRetryLoop(checkFollowsIfDue);
 }
 
 /** Downloads the new records of the Follow that is on screen, without a notification. */

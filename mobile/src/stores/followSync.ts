@@ -66,7 +66,7 @@ async function sendFollow(follow: Follow, installId: string): Promise<FollowSync
 export async function sendFollowChanges(signal: AbortSignal): Promise<void> {
   const deletedIds = await readDatabase(listDeletedFollowIds);
   const follows = await readDatabase(listFollows);
-  const unsentFollows = follows.filter((follow) => follow.syncState !== 'synced');
+  const unsentFollows = follows.filter((follow) => follow.syncState === 'pending');
   if (signal.aborted || deletedIds.length + unsentFollows.length === 0) {
     return;
   }
