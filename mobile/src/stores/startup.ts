@@ -1,3 +1,4 @@
+import { startIdentifyServices } from './identifyServices';
 import { loadNetworkState, startNetworkMonitor } from './network';
 import { loadPreferences } from './preferences';
 
@@ -8,6 +9,6 @@ export async function openStorage(): Promise<void> {
 
 /** Starts the timers and listeners of the mounted app. Returns a function that stops them. */
 export function startForegroundServices(): () => void {
-  const stopFunctions = [startNetworkMonitor()];
+  const stopFunctions = [startNetworkMonitor(), startIdentifyServices()];
   return () => stopFunctions.forEach((stop) => stop());
 }
