@@ -1,4 +1,5 @@
 import { type DecimalSeparator, detectDecimalSeparator, parseDecimal } from './numbers';
+import { ImportError } from '../importError';
 import type { InputFile } from '../input/inputFile';
 import type { RowCounts } from '../rowCounts';
 
