@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-
 import { awardBadges } from '~/db/badges';
 import { saveEntry } from '~/db/entries';
 import { insertPhoto } from '~/db/photos';
