@@ -1,5 +1,6 @@
 import { text } from 'node:stream/consumers';
 
+import { decodeXML } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
@@ -10,7 +11,10 @@ import { RowCounts } from '../rowCounts';
 
 const emlSchema = z.object({
   eml: z.object({
-    dataset: z.object({ title: z.array(z.string()), intellectualRights: z.string().default('') }),
+    dataset: z.object({
+      title: z.array(z.string().transform((title) => decodeXML(title))),
+      intellectualRights: z.string().default(''),
+    }),
   }),
 });
 
@@ -32,6 +36,8 @@ export async function readEmlMetadata(
   const parser = new XMLParser({
     removeNSPrefix: true,
     parseTagValue: false,
+    // The parser does not decode numeric character references, so decodeXML decodes all entities.
+    processEntities: false,
     stopNodes: ['*.intellectualRights'],
     isArray: (tagName) => tagName === 'title',
   });
