@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
-import { loadEnvironmentFile } from './dev/environment';
+import { loadEnvironmentFile } from './dev/environment.ts';
 
 loadEnvironmentFile();
 
