@@ -1,1 +1,22 @@
-export const map = {} as const;
+export const map = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  fit: 'Recentre the map',
+  scale: 'Scale: {{distance}}',
+  labelWithUnit: '{{label}} ({{unit}})',
+  units: { kilometres: 'km' },
+  numberError: 'Enter a number from {{min}} to {{max}}.',
+  integerError: 'Enter a whole number from {{min}} to {{max}}.',
+  area: {
+    mapLabel: 'Map of the chosen area',
+    hint: 'Drag or tap the map to set the centre. It is rounded to about 10 km.',
+    radius: 'Radius',
+    latitude: 'Latitude',
+    longitude: 'Longitude',
+  },
+  credits: {
+    title: 'Records from',
+    line: '{{source}} · {{licence}}',
+    showAll: 'Show all {{count}} sources',
+  },
+} as const;

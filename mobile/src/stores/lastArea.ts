@@ -1,0 +1,13 @@
+import { readDatabase, writeDatabase } from '~/db/database';
+import { findTextSetting, saveSettings } from '~/db/settings';
+import { type Area, areaSchema } from '~/lib/area';
+
+/** Returns the area that the user last picked on a map, if any. */
+export async function loadLastArea(): Promise<Area | undefined> {
+  const areaJson = await readDatabase((db) => findTextSetting(db, 'lastArea'));
+  return areaJson === undefined ? undefined : areaSchema.parse(JSON.parse(areaJson));
+}
+
+export function saveLastArea(area: Area): Promise<void> {
+  return writeDatabase((db) => saveSettings(db, { lastArea: JSON.stringify(area) }));
+}
