@@ -1,5 +1,7 @@
 import { parseArgs, type ParseArgsConfig } from 'node:util';
 
+import type pg from 'pg';
+
 import { formatError, formatImportReport, formatRowCounts } from './importReport';
 import { ConfigurationError } from '../configurationError';
 import { createPool } from '../db/pool';
@@ -24,15 +26,21 @@ export function parseCommandLine<Config extends ParseArgsConfig>(config: Config,
   }
 }
 
+/** Connects to DATABASE_URL, and brings its schema and starter catalogue up to date. */
+export async function openDatabase(): Promise<pg.Pool> {
+  const settings = parseSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const pool = createPool(settings.DATABASE_URL, logger);
+  await prepareDatabase(pool, logger);
+  return pool;
+}
+
 /** Imports `locations` into DATABASE_URL, with progress on stderr and the report on stdout. */
 export async function runImportCommand(
   locations: readonly string[],
   options: Partial<ImportOptions> = {},
 ): Promise<void> {
-  const settings = parseSettings(process.env);
-  const logger = createLogger(settings.LOG_LEVEL);
-  const pool = createPool(settings.DATABASE_URL, logger);
-  await prepareDatabase(pool, logger);
+  const pool = await openDatabase();
 
   // Unlike the default handling of these signals, exit() runs the removal of temporary files.
   process.once('SIGINT', () => process.exit(130));

@@ -18,3 +18,17 @@ export async function listFacts(db: Queryable, taxonKey: number): Promise<Fact[]
   });
   return rows.map((row) => ({ ...row, kind: FACT_KIND_BY_TOPIC[row.topic] }));
 }
+
+/** Lists the preferred imported fact of each topic. A status has its category code as the value. */
+export async function listImportedFactsOfStarterSpecies(db: Queryable) {
+  const { rows } = await db.query<
+    Pick<Fact, 'topic' | 'value' | 'source'> & { scientificName: string }
+  >(
+    `SELECT DISTINCT ON (1, topic) scientific_name COLLATE "C" AS "scientificName", topic,
+       coalesce(facts.conservation_category, value) AS value, source
+     FROM facts JOIN taxa USING (taxon_key)
+     WHERE taxa.is_starter AND NOT facts.is_starter AND topic <> 'referencePhoto'
+     ORDER BY 1, topic, precedence`,
+  );
+  return rows;
+}

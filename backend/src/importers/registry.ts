@@ -1,4 +1,3 @@
-import { itisRegionsImporter } from './facts/itisRegions';
 import { amnioteMapping } from './facts/mappings/amniote';
 import { amphiBioMapping } from './facts/mappings/amphiBio';
 import { anAgeMapping } from './facts/mappings/anAge';
@@ -32,7 +31,6 @@ export const IMPORTERS: readonly Importer[] = [
   recordsImporter,
   nameListImporter,
   ...TRAIT_MAPPINGS.map(createTraitImporter),
-  itisRegionsImporter,
   creditsTableImporter,
   multimediaImporter,
 ];

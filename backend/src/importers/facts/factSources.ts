@@ -30,7 +30,6 @@ export const FACT_SOURCES = {
     citation: 'AmphiBIO, Oliveira et al. 2017, doi:10.1038/sdata.2017.123',
     licence: 'CC BY 4.0',
   },
-  itis: { citation: 'ITIS, doi:10.5066/F7KH0KBK', licence: 'CC0 1.0' },
 };
 
 export type FactSourceId = keyof typeof FACT_SOURCES;

@@ -54,8 +54,8 @@ function describeLitter(youngCount: number): string {
     : `It has about ${formatCount(youngCount)} young in a litter.`;
 }
 
-/** The sources do not say which reptiles lay eggs and which bear live young. */
-function describeReptileBrood(offspringCount: number): string {
+/** The sources do not say which lizards and snakes lay eggs and which bear live young. */
+function describeSquamateBrood(offspringCount: number): string {
   return Math.round(offspringCount) <= 1
     ? 'It usually has one egg or live young at a time.'
     : `It has about ${formatCount(offspringCount)} eggs or live young at a time.`;
@@ -73,7 +73,11 @@ interface BreedingTraits {
 export function describeBreeding(traits: BreedingTraits): string | undefined {
   const { offspringCount, gestationDays, incubationDays } = traits;
   const className = traits.className.toLowerCase();
-  if (className === 'aves' || traits.orderName.toLowerCase() === 'monotremata') {
+  const orderName = traits.orderName.toLowerCase();
+  if (orderName === 'squamata') {
+    return offspringCount ? describeSquamateBrood(offspringCount) : undefined;
+  }
+  if (className === 'aves' || className === 'reptilia' || orderName === 'monotremata') {
     return joinSentences(
       offspringCount ? describeClutch(offspringCount) : undefined,
       incubationDays ? `Its eggs hatch after about ${formatDuration(incubationDays)}.` : undefined,
@@ -85,7 +89,5 @@ export function describeBreeding(traits: BreedingTraits): string | undefined {
       gestationDays ? `Pregnancy lasts about ${formatDuration(gestationDays)}.` : undefined,
     );
   }
-  return className === 'reptilia' && offspringCount
-    ? describeReptileBrood(offspringCount)
-    : undefined;
+  return undefined;
 }

@@ -1,6 +1,7 @@
 import { type ConservationCategory, factTopicSchema } from '@spoorbook/contract';
 
 import { createFact, createStatusFact, type FactSourceId } from './factSources';
+import { isKnownError } from './knownErrors';
 import { createSpeciesMatcher, type SpeciesMatch } from './speciesMatcher';
 import { TraitRow } from './traitRow';
 import { saveImportedFacts, type SourcedFact } from '../../db/factUpdates';
@@ -92,7 +93,9 @@ async function importTraits(mapping: TraitMapping, table: Table, context: Import
       counts.addSkippedExample(skipReason ?? UNKNOWN_SPECIES, name);
       return;
     }
-    const facts = createFacts(mapping.sourceId, match.species.key, readValues(mapping, row));
+    const facts = createFacts(mapping.sourceId, match.species.key, readValues(mapping, row)).filter(
+      ({ topic }) => !isKnownError(mapping.sourceId, name, topic),
+    );
     speciesRows.push({ ...match, name, facts, englishNames: mapping.getEnglishNames?.(row) ?? [] });
   });
 

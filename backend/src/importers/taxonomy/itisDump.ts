@@ -1,6 +1,5 @@
 import { applyChecklist, NOT_AN_ANIMAL } from './applyChecklist';
 import type { NameUsage } from './checklist';
-import { importItisRegions } from '../facts/itisRegions';
 import type { ImportContext, Importer } from '../importer';
 import type { InputFile } from '../input/inputFile';
 import { RowCounts } from '../rowCounts';
@@ -100,13 +99,6 @@ async function importDump(unitsFile: InputFile, context: ImportContext): Promise
   });
 
   applyChecklist({ usagesById, isAuthoritative: true }, context);
-
-  const regionColumns = ['tsn', 'geographic_value', 'date'];
-  const regions = await findDumpTable(unitsFile, 'geographic_div', regionColumns);
-  if (regions !== undefined) {
-    await context.catalogue.save(context.client);
-    await importItisRegions(regions, { ...context, counts });
-  }
 }
 
 export const itisDumpImporter: Importer = {

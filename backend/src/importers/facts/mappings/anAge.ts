@@ -1,5 +1,11 @@
 import { describeBreeding } from '../sentences';
 import type { TraitMapping } from '../traitImporter';
+import type { TraitRow } from '../traitRow';
+
+/** Other groups have many atypical weights: 26 kg for the Atlantic salmon, 31 kg for the black mamba. */
+function hasTypicalWeight(row: TraitRow): boolean {
+  return row.isOneOf('Class', 'Mammalia', 'Aves', 'Reptilia') && !row.isOneOf('Order', 'Squamata');
+}
 
 export const anAgeMapping: TraitMapping = {
   formatName: 'AnAge',
@@ -15,10 +21,7 @@ export const anAgeMapping: TraitMapping = {
   getScientificName: (row) => `${row.getText('Genus')} ${row.getText('Species')}`,
   getCommonName: (row) => row.getText('Common name'),
   getValues: (row) => ({
-    // The weights of fish are far above those of typical adults: 26 kg for the Atlantic salmon.
-    adultWeight: row.isOneOf('Class', 'Mammalia', 'Aves', 'Reptilia', 'Amphibia')
-      ? row.getNumber('Adult weight (g)')
-      : undefined,
+    adultWeight: hasTypicalWeight(row) ? row.getNumber('Adult weight (g)') : undefined,
     maxLifespan: row.isOneOf('Data quality', 'acceptable', 'high')
       ? row.getNumber('Maximum longevity (yrs)')
       : undefined,

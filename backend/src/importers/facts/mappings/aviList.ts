@@ -1,14 +1,15 @@
 import type { TraitMapping } from '../traitImporter';
+import type { TraitRow } from '../traitRow';
 
 /** AviList gives the range of a species that has subspecies only under those subspecies. */
 function describeRange(range: string): string | undefined {
-  if (range === '') {
-    return undefined;
-  }
-  const clause = range.replace(/\.$/, '');
-  return clause.startsWith('breeds ')
-    ? `Its range is as follows: ${clause}.`
-    : `Its range is ${clause}.`;
+  return range === '' ? undefined : `Its range is as follows: ${range.replace(/\.$/, '')}.`;
+}
+
+/** AviList also gives NE to species that the Red List does cover, such as the great tit. */
+function getStatus(row: TraitRow) {
+  const category = row.getConservationCategory('IUCN_Red_List_Category');
+  return category === 'NE' ? undefined : category;
 }
 
 export const aviListMapping: TraitMapping = {
@@ -24,7 +25,7 @@ export const aviListMapping: TraitMapping = {
   ],
   getSkipReason: (row) => (row.isOneOf('Taxon_rank', 'species') ? undefined : 'not a species'),
   getValues: (row) => ({
-    status: row.getConservationCategory('IUCN_Red_List_Category'),
+    status: getStatus(row),
     range: describeRange(row.getText('Range')),
   }),
 };

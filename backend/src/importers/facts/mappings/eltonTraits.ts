@@ -3,6 +3,7 @@ import type { TraitMapping } from '../traitImporter';
 import type { TraitRow } from '../traitRow';
 
 const MAIN_FOOD_MIN_PERCENT = 60;
+const REGULAR_FOOD_MIN_PERCENT = 20;
 /** The certainty codes of values that were assigned from the genus or family. */
 const INFERRED_CODES = ['D1', 'D2'];
 
@@ -11,12 +12,12 @@ const FOOD_BY_COLUMN = {
   'Diet-Vend': 'mammals or birds',
   'Diet-Vect': 'reptiles or amphibians',
   'Diet-Vfish': 'fish',
-  'Diet-Vunk': 'various vertebrates',
+  'Diet-Vunk': 'vertebrates of various kinds',
   'Diet-Scav': 'carrion',
   'Diet-Fruit': 'fruit',
   'Diet-Nect': 'nectar or sap',
   'Diet-Seed': 'seeds',
-  'Diet-PlantO': 'leaves or other plant parts',
+  'Diet-PlantO': 'plants',
 };
 
 function describeDiet(row: TraitRow): string | undefined {
@@ -25,12 +26,15 @@ function describeDiet(row: TraitRow): string | undefined {
     .filter(({ percent }) => percent > 0)
     .sort((left, right) => right.percent - left.percent);
   const foods = shares.map(({ food }) => food);
-  if (foods.length === 1 || shares.every(({ percent }) => percent < MAIN_FOOD_MIN_PERCENT)) {
-    return describeList('It eats', foods);
-  }
+  const hasMainFood =
+    foods.length > 1 && shares.some(({ percent }) => percent >= MAIN_FOOD_MIN_PERCENT);
+  const regularFoodCount = shares.filter(
+    ({ percent }) => percent >= REGULAR_FOOD_MIN_PERCENT,
+  ).length;
+  const leadingCount = hasMainFood ? 1 : regularFoodCount || foods.length;
   return joinSentences(
-    describeList('It eats mostly', foods.slice(0, 1)),
-    describeList('It also eats', foods.slice(1)),
+    describeList(hasMainFood ? 'It eats mostly' : 'It eats', foods.slice(0, leadingCount)),
+    describeList('It also eats some', foods.slice(leadingCount)),
   );
 }
 
