@@ -11,7 +11,7 @@ async function main(): Promise<void> {
       'Usage: tsx dev/models/convertEfficientNet.ts WEIGHTS.pth OUTPUT.onnx',
     );
   }
-  await writeFile(outputPath, buildEfficientNetGraph(await readWeights(weightsPath), 'int8'));
+  await writeFile(outputPath, buildEfficientNetGraph(await readWeights(weightsPath)));
 }
 
 await runEntryPoint(main);

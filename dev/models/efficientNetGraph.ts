@@ -1,5 +1,3 @@
-import onnxProto from 'onnx-proto';
-
 import { GraphBuilder } from '../../backend/src/services/identification/graphs/graphBuilder';
 import { quantizeRows } from '../../backend/src/services/identification/graphs/quantizeRows';
 import {
@@ -9,7 +7,6 @@ import {
 } from '../../backend/src/services/identification/weights/tensor';
 
 const BATCH_NORM_EPSILON = 1e-3;
-const INT8_MAX = 127;
 /** The smaller tensors, which are the early and depthwise filters, are sensitive to rounding. */
 const MIN_INT8_PARAMETER_COUNT = 32_000;
 
@@ -48,19 +45,16 @@ function foldBatchNorm(stateDict: StateDict, convolutionName: string, normName: 
 
 /** Stores `weight` as int8. ONNX Runtime folds it back to float32 when it loads the graph. */
 function addInt8Weight(graph: GraphBuilder, weight: Tensor): string {
-  const { values, scales } = quantizeRows(weight, INT8_MAX);
+  const { values, scales } = quantizeRows(weight);
   const scaleShape = weight.shape.map((size, axis) => (axis === 0 ? size : 1));
-  const widened = graph.addNode('Cast', [graph.addConstant({ shape: weight.shape, values })], {
-    to: onnxProto.onnx.TensorProto.DataType.FLOAT,
-  });
-  return graph.addNode('Mul', [widened, graph.addConstant({ shape: scaleShape, values: scales })]);
+  return graph.addDequantization(
+    graph.addConstant({ shape: weight.shape, values }),
+    graph.addConstant({ shape: scaleShape, values: scales }),
+  );
 }
 
 /** Builds EfficientNet-Lite2 from the state dict of the efficientnet_lite_pytorch package. */
-export function buildEfficientNetGraph(
-  stateDict: StateDict,
-  storage: 'int8' | 'float32',
-): Uint8Array {
+export function buildEfficientNetGraph(stateDict: StateDict): Uint8Array {
   const graph = new GraphBuilder();
   const relu6Bounds = [0, 6].map((bound) =>
     graph.addConstant({ shape: [], values: Float32Array.of(bound) }),
@@ -68,7 +62,7 @@ export function buildEfficientNetGraph(
   const addRelu6 = (input: string) => graph.addNode('Clip', [input, ...relu6Bounds]);
 
   function addWeight(weight: Tensor): string {
-    const isInt8 = storage === 'int8' && weight.values.length >= MIN_INT8_PARAMETER_COUNT;
+    const isInt8 = weight.values.length >= MIN_INT8_PARAMETER_COUNT;
     return isInt8 ? addInt8Weight(graph, weight) : graph.addConstant(weight);
   }
 

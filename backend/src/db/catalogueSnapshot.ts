@@ -1,6 +1,6 @@
 import type { Taxon } from '@spoorbook/contract';
 
-import type { Queryable } from './pool';
+import { type Queryable, querySingleRow } from './pool';
 
 export interface CatalogueRow extends Omit<Taxon, 'parentId' | 'ancestry'> {
   taxonKey: number;
@@ -8,6 +8,7 @@ export interface CatalogueRow extends Omit<Taxon, 'parentId' | 'ancestry'> {
   memberName: string | null;
   starterTier: number | null;
   isCommonlyObserved: boolean;
+  recordCount: number;
 }
 
 interface NameMatch {
@@ -15,12 +16,17 @@ interface NameMatch {
   taxonKey: number;
 }
 
-export async function getCatalogueRevision(db: Queryable): Promise<number | undefined> {
-  const { rows } = await db.query<{ revision: number }>('SELECT revision FROM catalogue_state');
-  return rows[0]?.revision;
+/** Returns a value that changes with the taxa and with their record counts. */
+export async function getCatalogueRevision(db: Queryable): Promise<string> {
+  const { revision } = await querySingleRow<{ revision: string }>(
+    db,
+    `SELECT concat_ws('.', revision, (SELECT max(import_key) FROM record_imports)) AS revision
+     FROM catalogue_state`,
+  );
+  return revision;
 }
 
-/** Returns every higher taxon, and every species that has an English name. */
+/** Returns every higher taxon, and every species that has an English name, except humans. */
 export async function getIdentifiableTaxa(db: Queryable): Promise<CatalogueRow[]> {
   const { rows } = await db.query<CatalogueRow>(`
     SELECT taxon_key AS "taxonKey", parent_key AS "parentKey", id, rank,
@@ -28,13 +34,14 @@ export async function getIdentifiableTaxa(db: Queryable): Promise<CatalogueRow[]
       member_name AS "memberName", starter_tier AS "starterTier",
       is_commonly_observed AS "isCommonlyObserved",
       conservation_category AS "conservationCategory", status_source AS "statusSource",
-      coalesce(alias_ids, '{}') AS "formerIds"
+      coalesce(alias_ids, '{}') AS "formerIds", coalesce(record_count, 0) AS "recordCount"
     FROM taxa
+    LEFT JOIN recorded_taxa USING (taxon_key)
     LEFT JOIN (
       SELECT taxon_key, array_agg(alias_id ORDER BY alias_id) AS alias_ids
       FROM taxon_aliases GROUP BY taxon_key
     ) aliases USING (taxon_key)
-    WHERE rank <> 'species' OR common_name IS NOT NULL
+    WHERE rank <> 'species' OR (common_name IS NOT NULL AND scientific_name NOT LIKE 'Homo %')
     ORDER BY taxon_key`);
   return rows;
 }

@@ -20,6 +20,8 @@ const NON_STARTER_WEIGHTS: Record<Rank, number> = {
 /** Weights within the non-starter share, relative to a commonly observed species. */
 const RARELY_OBSERVED_WEIGHT = 0.1;
 const UNLISTED_MEMBERS_WEIGHT = 1;
+/** Added for each tenfold increase in a species' record count. */
+const LOG_RECORD_COUNT_WEIGHT = 0.25;
 
 /** How the sightings of each taxon divide among its members. Both arrays are by taxon index. */
 export interface Commonness {
@@ -33,11 +35,14 @@ function getStarterWeight({ starterTier }: CatalogueRow): number {
   return starterTier === null ? 0 : (STARTER_TIER_WEIGHTS[starterTier - 1] ?? 0);
 }
 
-function getImportedWeight({ rank, isCommonlyObserved }: CatalogueRow): number {
+function getImportedWeight({ rank, isCommonlyObserved, recordCount }: CatalogueRow): number {
   if (rank !== 'species') {
     return 0;
   }
-  return isCommonlyObserved ? 1 : RARELY_OBSERVED_WEIGHT;
+  return (
+    (isCommonlyObserved ? 1 : RARELY_OBSERVED_WEIGHT) +
+    LOG_RECORD_COUNT_WEIGHT * Math.log10(1 + recordCount)
+  );
 }
 
 /**

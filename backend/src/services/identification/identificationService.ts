@@ -3,13 +3,11 @@ import {
   type IdentifyResponse,
   MODEL_LOADING_CODE,
   MODEL_UNAVAILABLE_CODE,
-  type Position,
   type Readiness,
 } from '@spoorbook/contract';
 
-import { selectCandidates } from './candidates';
-import { type ModelState, runModelLifecycle } from './modelLifecycle';
-import { createDamagedPhotoError, validatePhoto } from './photoValidation';
+import { type ActiveModel, type ModelState, runModelLifecycle } from './modelLifecycle';
+import { type IdentifyRequest, scorePhotos } from './scorePhotos';
 import { HttpError } from '../../httpError';
 import type { ServiceContext } from '../context';
 
@@ -17,13 +15,6 @@ const MAX_PENDING_PHOTOS_PER_WORKER = 24;
 const OVERLOAD_RETRY_AFTER_SECONDS = 2;
 const LOADING_RETRY_AFTER_SECONDS = 5;
 const UNAVAILABLE_RETRY_AFTER_SECONDS = 30;
-
-interface IdentifyRequest {
-  photos: Buffer[];
-  position: Position | undefined;
-  /** Aborting drops the photos that are still queued. */
-  signal: AbortSignal;
-}
 
 export interface IdentificationService {
   getReadiness(): Readiness;
@@ -34,8 +25,6 @@ export interface IdentificationService {
   close(): Promise<void>;
 }
 
-type ReadyState = Extract<ModelState, { readiness: 'ready' }>;
-
 export function createOverloadError(): HttpError {
   return new HttpError(
     503,
@@ -45,79 +34,58 @@ export function createOverloadError(): HttpError {
   );
 }
 
-function requireReadyState(state: ModelState): ReadyState {
-  switch (state.readiness) {
-    case 'ready':
-      return state;
-    case 'loading':
-      throw new HttpError(
-        503,
-        MODEL_LOADING_CODE,
-        'The identification model is loading',
-        LOADING_RETRY_AFTER_SECONDS,
-      );
-    case 'unavailable':
-      throw new HttpError(
-        503,
-        MODEL_UNAVAILABLE_CODE,
-        'The server has no working identification model',
-        UNAVAILABLE_RETRY_AFTER_SECONDS,
-      );
+function requireActiveModel({ isUnavailable, active }: ModelState): ActiveModel {
+  if (isUnavailable) {
+    throw new HttpError(
+      503,
+      MODEL_UNAVAILABLE_CODE,
+      'The server has no working identification model',
+      UNAVAILABLE_RETRY_AFTER_SECONDS,
+    );
   }
+  if (active === undefined) {
+    throw new HttpError(
+      503,
+      MODEL_LOADING_CODE,
+      'The identification model is loading',
+      LOADING_RETRY_AFTER_SECONDS,
+    );
+  }
+  return active;
 }
 
-async function scorePhotos(
-  { runtime, scorer }: ReadyState,
-  { photos, signal }: IdentifyRequest,
-): Promise<IdentifyResponse> {
-  await Promise.all(photos.map(validatePhoto));
-  const outputs = await Promise.all(photos.map((jpeg) => runtime.encodePhoto(jpeg, signal)));
-  const getDistribution = scorer.applyCalibration(runtime.model.calibration);
-  const distributions = await Promise.all(
-    outputs.map(async (output, photoIndex) => {
-      if (output === undefined) {
-        throw createDamagedPhotoError(photoIndex);
-      }
-      return getDistribution(await scorer.getLabelScores(output));
-    }),
-  );
-  return { model: runtime.model.name, ...selectCandidates(scorer.taxonomy, distributions) };
+function getReadiness({ isUnavailable, active }: ModelState): Readiness {
+  if (isUnavailable) {
+    return 'unavailable';
+  }
+  return active === undefined ? 'loading' : 'ready';
 }
 
 /** Returns at once; the model loads in the background. */
 export function startIdentificationService(context: ServiceContext): IdentificationService {
-  let state: ModelState = { readiness: 'loading' };
-  let pendingPhotoCount = 0;
+  const state: ModelState = { isUnavailable: false };
   const closeController = new AbortController();
-  const lifecycle = runModelLifecycle({
-    ...context,
-    signal: closeController.signal,
-    setState: (nextState) => {
-      state = nextState;
-    },
-  });
+  const lifecycle = runModelLifecycle(context, state, closeController.signal);
+  let pendingPhotoCount = 0;
 
-  // The limit ignores the size of the new request, so that single photos cannot starve larger ones.
-  function requireCapacity(): ReadyState {
-    const readyState = requireReadyState(state);
-    if (pendingPhotoCount >= MAX_PENDING_PHOTOS_PER_WORKER * readyState.runtime.workerCount) {
+  // The limit ignores the size of the new request, so that small requests cannot starve large ones.
+  function requireCapacity(): ActiveModel {
+    const active = requireActiveModel(state);
+    if (pendingPhotoCount >= MAX_PENDING_PHOTOS_PER_WORKER * active.runtime.workerCount) {
       throw createOverloadError();
     }
-    return readyState;
+    return active;
   }
 
   return {
-    getReadiness: () => state.readiness,
-    getLabelProgress: () =>
-      state.readiness === 'ready' ? state.scorer.getLabelProgress() : { ready: 0, total: 0 },
-    assertAvailable: () => {
-      requireCapacity();
-    },
+    getReadiness: () => getReadiness(state),
+    getLabelProgress: () => state.latest?.scorer.getLabelProgress() ?? { ready: 0, total: 0 },
+    assertAvailable: requireCapacity,
     identifyPhotos: async (request) => {
-      const readyState = requireCapacity();
+      const active = requireCapacity();
       pendingPhotoCount += request.photos.length;
       try {
-        return await scorePhotos(readyState, request);
+        return await scorePhotos(context, active, request);
       } finally {
         pendingPhotoCount -= request.photos.length;
       }

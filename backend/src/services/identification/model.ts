@@ -16,7 +16,11 @@ export type Calibration = Record<string, number>;
 /** A model bound to one revision of the catalogue. */
 export interface Scorer {
   taxonomy: Taxonomy;
+  /** The number of labels that must be ready before the scorer answers requests. */
+  requiredLabelCount: number;
   getLabelProgress(): HealthResponse['labels'];
+  /** Makes the next labels ready. Call only while `hasPendingLabels` is true. */
+  loadMoreLabels(signal?: AbortSignal): Promise<void>;
   /** Converts the image graph's output to a score for each label. Calibration does not affect it. */
   getLabelScores(graphOutput: Float32Array): Promise<Float32Array>;
   applyCalibration(calibration: Calibration): (labelScores: Float32Array) => Distribution;
@@ -30,4 +34,9 @@ export interface Model {
   /** The number of values that the image graph must output. */
   imageOutputLength: number;
   createScorer(taxonomy: Taxonomy): Promise<Scorer>;
+}
+
+export function hasPendingLabels(scorer: Scorer): boolean {
+  const { ready, total } = scorer.getLabelProgress();
+  return ready < total;
 }

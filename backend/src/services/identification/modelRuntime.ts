@@ -1,16 +1,23 @@
 import path from 'node:path';
 
 import sharp from 'sharp';
+import { z } from 'zod';
 
 import { classifierProfileSchema, loadClassifierModel } from './classifier/classifierModel';
 import { createWorkerPool, type WorkerPool } from './inference/workerPool';
 import type { Model, Scorer } from './model';
 import { readJsonFile } from './modelFile';
+import { loadOpenClipModel, openClipProfileSchema } from './openClip/openClipModel';
 import { buildTaxonomy } from './taxonomy';
 import { getIdentifiableTaxa } from '../../db/catalogueSnapshot';
 import type { ServiceContext } from '../context';
 
 export const PROFILE_FILE_NAME = 'profile.json';
+
+const profileSchema = z.discriminatedUnion('kind', [
+  classifierProfileSchema,
+  openClipProfileSchema,
+]);
 
 /** A model that is loaded into running workers. */
 export interface ModelRuntime {
@@ -24,9 +31,9 @@ export interface ModelRuntime {
 }
 
 function encodePhoto(workers: WorkerPool, model: Model, jpeg: Uint8Array, signal?: AbortSignal) {
-  return workers.runGraph(
+  return workers.encodeImage(
     { graphPath: model.imageGraphPath, imageInput: model.imageInput, jpeg },
-    { signal },
+    signal,
   );
 }
 
@@ -54,10 +61,7 @@ export async function startModelRuntime(
   const { settings, logger, pool } = context;
   // The operation cache of libvips would keep decoded photos in memory after their request.
   sharp.cache(false);
-  const profile = await readJsonFile(
-    classifierProfileSchema,
-    path.join(modelDirectory, PROFILE_FILE_NAME),
-  );
+  const profile = await readJsonFile(profileSchema, path.join(modelDirectory, PROFILE_FILE_NAME));
   const threadCount = Math.min(profile.threadsPerWorker, settings.IDENTIFY_THREAD_COUNT);
   const workers = createWorkerPool(
     Math.floor(settings.IDENTIFY_THREAD_COUNT / threadCount),
@@ -65,7 +69,10 @@ export async function startModelRuntime(
     logger,
   );
   try {
-    const model = await loadClassifierModel(modelDirectory, profile, pool);
+    const model =
+      profile.kind === 'classifier'
+        ? await loadClassifierModel(modelDirectory, profile, pool)
+        : await loadOpenClipModel(modelDirectory, profile, context, workers);
     await warmUpWorkers(workers, model);
     return {
       model,

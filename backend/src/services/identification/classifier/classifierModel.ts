@@ -50,6 +50,8 @@ export async function loadClassifierModel(
     return {
       taxonomy,
       getLabelProgress: () => ({ ready: rows.length, total: rows.length }),
+      requiredLabelCount: rows.length,
+      loadMoreLabels: () => Promise.resolve(),
       getLabelScores: (graphOutput) => Promise.resolve(mergeLogits(rows, toLogits(graphOutput))),
       applyCalibration: (values) => {
         const calibration = classifierCalibrationSchema.parse(values);

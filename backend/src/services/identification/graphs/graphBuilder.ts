@@ -10,7 +10,7 @@ type TensorValues = Float32Array | Int8Array | BigInt64Array;
 /** A plain number is an integer attribute. */
 type Attributes = Record<string, number | number[] | string | { float: number }>;
 
-export interface GraphInput {
+interface GraphInput {
   name: string;
   type: 'FLOAT' | 'INT32';
   /** A string names a dimension of variable size. */
@@ -63,6 +63,12 @@ export class GraphBuilder {
     const attribute = Object.entries(attributes).map(encodeAttribute);
     this.nodes.push({ name, opType, domain, input: inputs, output: [name], attribute });
     return name;
+  }
+
+  /** Unlike DequantizeLinear, ONNX Runtime folds these nodes when both inputs are constants. */
+  addDequantization(int8Values: string, scales: string): string {
+    const floatValues = this.addNode('Cast', [int8Values], { to: TensorProto.DataType.FLOAT });
+    return this.addNode('Mul', [floatValues, scales]);
   }
 
   encodeModel(input: GraphInput, outputName: string): Uint8Array {

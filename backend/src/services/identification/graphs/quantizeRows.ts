@@ -1,10 +1,12 @@
 import type { Tensor } from '../weights/tensor';
 
+const INT8_MAX = 127;
+
 /**
  * Quantizes each slice along the first axis of `tensor` symmetrically to ±`maxMagnitude`, so that
  * an original value is approximately its quantized value times the scale of its row.
  */
-export function quantizeRows({ shape, values }: Tensor, maxMagnitude: number) {
+export function quantizeRows({ shape, values }: Tensor, maxMagnitude = INT8_MAX) {
   const scales = new Float32Array(shape[0] ?? 1);
   const rowLength = values.length / scales.length;
   const quantizedValues = new Int8Array(values.length);

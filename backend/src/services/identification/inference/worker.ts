@@ -1,16 +1,29 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { decodePhoto, type ImageInput, normalizePixels } from './imageInput';
+import { runSession } from './runSession';
 
-export type GraphTask =
-  | { graphPath: string; jpeg: Uint8Array; imageInput: ImageInput }
-  | { graphPath: string; tokenRows: number[][] };
+export { writeTowerGraphs } from '../openClip/towerGraphs';
 
-export type WorkerTask = GraphTask & { threadCount: number };
+export interface ImageTask {
+  graphPath: string;
+  jpeg: Uint8Array;
+  imageInput: ImageInput;
+}
+
+export interface TextTask {
+  graphPath: string;
+  tokenRows: number[][];
+}
+
+interface SessionOptions {
+  graphPath: string;
+  threadCount: number;
+}
 
 const sessions = new Map<string, InferenceSession>();
 
-async function getSession({ graphPath, threadCount }: WorkerTask): Promise<InferenceSession> {
+async function getSession({ graphPath, threadCount }: SessionOptions): Promise<InferenceSession> {
   const session =
     sessions.get(graphPath) ??
     (await InferenceSession.create(graphPath, { intraOpNumThreads: threadCount }));
@@ -18,31 +31,22 @@ async function getSession({ graphPath, threadCount }: WorkerTask): Promise<Infer
   return session;
 }
 
-async function createInputTensor(task: GraphTask): Promise<Tensor | undefined> {
-  if ('tokenRows' in task) {
-    const tokens = Int32Array.from(task.tokenRows.flat());
-    return new Tensor(tokens, [task.tokenRows.length, tokens.length / task.tokenRows.length]);
-  }
+/** Resolves to undefined if the task's JPEG cannot be decoded. */
+export async function encodeImage(
+  task: ImageTask & SessionOptions,
+): Promise<Float32Array | undefined> {
   const pixels = await decodePhoto(task.jpeg, task.imageInput).catch(() => undefined);
   if (pixels === undefined) {
     return undefined;
   }
   const { values, shape } = normalizePixels(pixels, task.imageInput);
-  return new Tensor(values, shape);
+  return runSession(await getSession(task), new Tensor(values, shape));
 }
 
-/** Returns the first output of the graph, or undefined if the task's JPEG cannot be decoded. */
-export async function runTask(task: WorkerTask): Promise<Float32Array | undefined> {
-  const session = await getSession(task);
-  const input = await createInputTensor(task);
-  if (input === undefined) {
-    return undefined;
-  }
-  const [inputName = ''] = session.inputNames;
-  const [outputName = ''] = session.outputNames;
-  const output = (await session.run({ [inputName]: input }))[outputName];
-  if (!(output?.data instanceof Float32Array)) {
-    throw new Error(`The output ${outputName} of ${task.graphPath} must have the type float32`);
-  }
-  return output.data;
+export async function encodeText(task: TextTask & SessionOptions): Promise<Float32Array> {
+  const { tokenRows } = task;
+  const paddedLength = Math.max(...tokenRows.map((row) => row.length));
+  const tokens = new Int32Array(tokenRows.length * paddedLength);
+  tokenRows.forEach((row, rowIndex) => tokens.set(row, rowIndex * paddedLength));
+  return runSession(await getSession(task), new Tensor(tokens, [tokenRows.length, paddedLength]));
 }

@@ -1,4 +1,7 @@
 import { tsImport } from 'tsx/esm/api';
 
 // A worker thread does not inherit the TypeScript loader of the main thread.
-export const { runTask } = await tsImport('./worker.ts', import.meta.url);
+export const { encodeImage, encodeText, writeTowerGraphs } = await tsImport(
+  './worker.ts',
+  import.meta.url,
+);

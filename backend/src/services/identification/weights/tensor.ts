@@ -1,13 +1,16 @@
+import { z } from 'zod';
+
 export interface Tensor {
   shape: number[];
   /** Row-major. */
   values: Float32Array;
 }
 
-/** Named tensors. Each is widened to float32 when it is read, so that only one is in memory twice. */
+/** Named tensors. Each is read from its file on demand, and widened to float32. */
 export type StateDict = ReadonlyMap<string, () => Tensor>;
 
-export type FloatType = 'F32' | 'F16' | 'BF16';
+export const floatTypeSchema = z.enum(['F32', 'F16', 'BF16']);
+export type FloatType = z.infer<typeof floatTypeSchema>;
 
 export function getElementCount(shape: readonly number[]): number {
   return shape.reduce((product, size) => product * size, 1);

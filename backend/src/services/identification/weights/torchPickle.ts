@@ -94,7 +94,7 @@ function copyView({ offset, shape, strides }: TensorView, storageValues: Float32
 /** Converts an unpickled state dict, or a training checkpoint that holds one in `state_dict`. */
 export function createStateDict(
   unpickled: unknown,
-  storageBytes: ReadonlyMap<string, Uint8Array>,
+  storageReaders: ReadonlyMap<string, () => Uint8Array>,
 ): StateDict {
   const root = dictionarySchema.parse(unpickled);
   const stateDict = new Map<string, () => Tensor>();
@@ -103,11 +103,11 @@ export function createStateDict(
       continue;
     }
     const { key, floatType } = view.storage;
-    const bytes = storageBytes.get(key);
-    if (bytes !== undefined && floatType !== undefined) {
+    const readBytes = storageReaders.get(key);
+    if (readBytes !== undefined && floatType !== undefined) {
       // DistributedDataParallel prefixes every name with "module.".
       stateDict.set(name.replace(/^module\./, ''), () =>
-        copyView(view, decodeFloats(bytes, floatType)),
+        copyView(view, decodeFloats(readBytes(), floatType)),
       );
     }
   }
