@@ -10,6 +10,7 @@ export const DATA_TOPICS = [
   'follows',
   'chat',
   'taxa',
+  'area',
 ] as const;
 export type DataTopic = (typeof DATA_TOPICS)[number];
 

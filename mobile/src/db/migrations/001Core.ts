@@ -13,7 +13,10 @@ export const CORE_TABLES = [
     search_text TEXT NOT NULL,
     -- NULL until the taxon's Facts have been fetched.
     facts_json TEXT,
-    fetched_at TEXT
+    fetched_at TEXT,
+    -- NULL until the taxon's unfiltered records have been fetched.
+    records_json TEXT,
+    records_fetched_at TEXT
   )`,
   `CREATE TABLE taxon_aliases (
     alias_id TEXT PRIMARY KEY,
