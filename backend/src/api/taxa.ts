@@ -12,7 +12,7 @@ import type { Queryable } from '../db/pool';
 import { getTaxaByKey } from '../db/taxa';
 import { searchTaxonKeys } from '../db/taxonSearch';
 
-async function getTaxonResponse(db: Queryable, taxonId: string): Promise<TaxonResponse> {
+export async function getTaxonResponse(db: Queryable, taxonId: string): Promise<TaxonResponse> {
   const taxonKey = await requireTaxonKey(db, taxonId);
   const facts = await listFacts(db, taxonKey);
   const taxon = (await getTaxaByKey(db, [taxonKey])).get(taxonKey);
