@@ -7,6 +7,8 @@ import {
 } from '~/lib/badge';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
+import { querySingleRow } from './singleRow';
+
 /** Returns every badge, earned or locked. */
 export async function listBadges(db: SqlExecutor): Promise<Badge[]> {
   const rows = await db.query<{ code: string; earned_at: string }>('SELECT * FROM badges');
@@ -27,8 +29,9 @@ export async function saveBadge(db: SqlExecutor, { code, earnedAt }: Badge): Pro
   }
 }
 
-export async function getDexTotals(db: SqlExecutor): Promise<DexTotals> {
-  const [totals] = await db.query<DexTotals>(
+export function getDexTotals(db: SqlExecutor): Promise<DexTotals> {
+  return querySingleRow(
+    db,
     `SELECT (SELECT count(*) FROM entries) AS entryCount,
        count(*) FILTER (WHERE rank = 'species') AS speciesCount,
        count(DISTINCT family_name) AS familyCount,
@@ -36,10 +39,6 @@ export async function getDexTotals(db: SqlExecutor): Promise<DexTotals> {
      FROM taxa
      WHERE EXISTS (SELECT 1 FROM entries WHERE taxon_id = taxa.id)`,
   );
-  if (totals === undefined) {
-    throw new Error('The aggregate query for the Dex totals returned no row');
-  }
-  return totals;
 }
 
 /** Earns each locked badge whose criterion is met. Returns the codes of those badges. */

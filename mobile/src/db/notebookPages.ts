@@ -72,3 +72,17 @@ export async function saveNotebookPage(db: SqlExecutor, page: NotebookPage): Pro
 export async function deleteNotebookPage(db: SqlExecutor, pageId: string): Promise<void> {
   await db.execute('DELETE FROM notebook_pages WHERE id = ?', [pageId]);
 }
+
+/** Does nothing if the page no longer exists. */
+export async function linkEntryToPage(
+  db: SqlExecutor,
+  entryId: string,
+  pageId: string,
+  sortIndex: number,
+): Promise<void> {
+  await db.execute(
+    `INSERT OR IGNORE INTO notebook_page_entries (page_id, entry_id, sort_index)
+     SELECT id, ?, ? FROM notebook_pages WHERE id = ?`,
+    [entryId, sortIndex, pageId],
+  );
+}

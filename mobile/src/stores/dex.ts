@@ -1,7 +1,16 @@
+import type { Position } from '@spoorbook/contract';
+
 import { readDatabase } from '~/db/database';
-import { findLatestEntry, listDexTaxonIds, listEntriesUnderTaxon } from '~/db/entrySummaries';
+import {
+  findLatestEntry,
+  listDexTaxonIds,
+  listEntriesUnderTaxon,
+  listEntrySummaries,
+} from '~/db/entrySummaries';
+import { listPlaceNamesInCell, listPlaces } from '~/db/places';
 import { findStreak } from '~/db/streak';
 import { findTaxon } from '~/db/taxa';
+import type { Place } from '~/lib/dexSearch/filters';
 import type { EntrySummary } from '~/lib/entry';
 import { getDisplayedStreak, toLocalTime } from '~/lib/streak';
 
@@ -24,4 +33,16 @@ export function loadEntriesUnderTaxon(taxonId: string): Promise<EntrySummary[]> 
 
 export async function loadDexTaxonIds(): Promise<Set<string>> {
   return new Set(await readDatabase(listDexTaxonIds));
+}
+
+export function loadEntrySummaries(entryIds: string[]): Promise<EntrySummary[]> {
+  return readDatabase((db) => listEntrySummaries(db, entryIds));
+}
+
+export function loadPlaces(): Promise<Place[]> {
+  return readDatabase(listPlaces);
+}
+
+export function loadPlaceNamesInCell(position: Position | null): Promise<string[]> {
+  return readDatabase((db) => listPlaceNamesInCell(db, position));
 }

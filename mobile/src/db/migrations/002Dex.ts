@@ -16,6 +16,7 @@ export const DEX_TABLES = [
   )`,
   'CREATE INDEX entries_observed_at_index ON entries (observed_at, id)',
   'CREATE INDEX entries_taxon_id_index ON entries (taxon_id, observed_at)',
+  'CREATE INDEX entries_place_name_index ON entries (place_name)',
   'CREATE INDEX entries_located_index ON entries (created_at) WHERE coarse_lat IS NOT NULL',
   `CREATE TABLE entry_photos (
     entry_id TEXT NOT NULL REFERENCES entries ON DELETE CASCADE,
@@ -41,6 +42,9 @@ export const DEX_TABLES = [
   // The unsaved form values of the Entry and NotebookPage editors.
   `CREATE TABLE drafts (
     key TEXT PRIMARY KEY,
+    entry_id TEXT REFERENCES entries ON DELETE CASCADE,
+    job_id TEXT REFERENCES jobs ON DELETE CASCADE,
+    page_id TEXT REFERENCES notebook_pages ON DELETE CASCADE,
     values_json TEXT NOT NULL
   )`,
   `CREATE TABLE draft_photos (

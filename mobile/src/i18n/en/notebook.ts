@@ -1,1 +1,24 @@
-export const notebook = {} as const;
+export const notebook = {
+  emptyTitle: 'No pages yet',
+  emptyHint: 'Write up a walk, the weather or what you heard, and link the animals you saw.',
+  newPage: 'New page',
+  writePage: 'Write a page',
+  unsavedChanges: 'Unsaved changes',
+  unsavedPage: 'You have a page that isn’t saved yet.',
+  body: 'Field notes',
+  bodyPlaceholder: 'Weather, habitat, behaviour, tracks…',
+  linkedSightings: 'Linked sightings',
+  linkSightings: 'Link sightings',
+  unlink: 'Unlink {{name}}',
+  noSightingsTitle: 'No sightings to link',
+  noSightingsHint: 'Sightings in your Dex that match the search appear here.',
+  deletePage: 'Delete page',
+  saved: 'Page saved',
+  deleted: 'Page deleted',
+  missingTitle: 'This page is no longer in your notebook',
+  missingHint: 'It may have been deleted.',
+  errors: {
+    bodyEmpty: 'Write something before you save.',
+    bodyTooLong: 'A page holds {{limit, number}} characters. Move some of the text to a new page.',
+  },
+} as const;

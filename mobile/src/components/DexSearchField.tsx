@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { SearchField } from './ui/SearchField';
+
+const MAX_SEARCH_TEXT_LENGTH = 200;
+
+export function DexSearchField({
+  text,
+  onChange,
+}: {
+  text: string;
+  onChange: (text: string) => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <SearchField
+      label={t('dex.search.label')}
+      placeholder={t('dex.search.placeholder')}
+      maxLength={MAX_SEARCH_TEXT_LENGTH}
+      value={text}
+      onChangeText={onChange}
+    />
+  );
+}
