@@ -4,6 +4,7 @@ import type { SpeciesApi } from '~/api/speciesApi';
 import { RequestError } from '~/lib/requestError';
 
 import { RED_FOX_FACTS } from './facts';
+import { exploreSampleRecords, getSampleRecords } from './records';
 import { SAMPLE_TAXA } from './taxa';
 import type { StandInTransport } from './transport';
 
@@ -40,21 +41,11 @@ export function createStandInSpeciesApi(transport: StandInTransport): SpeciesApi
         facts: RED_FOX_FACTS.filter((fact) => fact.taxonId === taxonId),
       })),
     getRecords: (taxonId, query, signal) =>
-      transport.sendRequest('getRecords', { taxonId, ...query }, signal, () => ({
-        points: [],
-        total: 0,
-        cellSizeDegrees: 0.1,
-        monthCounts: Array<number>(12).fill(0),
-        yearRange: null,
-        credits: [],
-      })),
+      transport.sendRequest('getRecords', { taxonId, ...query }, signal, () =>
+        getSampleRecords(taxonId, query),
+      ),
     exploreArea: (query, signal) =>
-      transport.sendRequest('exploreArea', query, signal, () => ({
-        taxa: [],
-        taxonCount: 0,
-        hasAreaRecords: false,
-        credits: [],
-      })),
+      transport.sendRequest('exploreArea', query, signal, () => exploreSampleRecords(query)),
     getReferencePhotoUrl: (path) => path,
   };
 }

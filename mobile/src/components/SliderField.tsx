@@ -13,7 +13,6 @@ const SLIDER_PRECISION = 6;
 
 interface SliderFieldProps {
   label: string;
-  unit?: string;
   range: NumberRange;
   /** The slider's step. A typed value need not be a multiple of it. */
   step: number;
@@ -23,19 +22,19 @@ interface SliderFieldProps {
 }
 
 /** A slider with a number field for exact values and for keyboard users. */
-export function SliderField({ label, unit, range, step, text, onChangeText }: SliderFieldProps) {
+export function SliderField({ label, range, step, text, onChangeText }: SliderFieldProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const value = parseNumberInRange(text, range);
-  const fullLabel = unit === undefined ? label : t('map.labelWithUnit', { label, unit });
+
   return (
     <View>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text className="font-medium">{fullLabel}</Text>
+          <Text className="font-medium">{label}</Text>
           <Slider
             tapToSeek
-            accessibilityLabel={fullLabel}
+            accessibilityLabel={label}
             aria-valuemin={range.min}
             aria-valuemax={range.max}
             aria-valuenow={value ?? range.min}
@@ -53,7 +52,7 @@ export function SliderField({ label, unit, range, step, text, onChangeText }: Sl
           />
         </View>
         <TextInput
-          aria-label={fullLabel}
+          aria-label={label}
           value={text}
           onChangeText={onChangeText}
           inputMode={range.isInteger ? 'numeric' : 'decimal'}

@@ -1,6 +1,8 @@
-import { readDatabase, writeDatabase } from '~/db/database';
+import { readDatabase } from '~/db/database';
 import { findTextSetting, saveSettings } from '~/db/settings';
 import { type Area, areaSchema } from '~/lib/area';
+
+import { commitChange } from './changes';
 
 /** Returns the area that the user last picked on a map, if any. */
 export async function loadLastArea(): Promise<Area | undefined> {
@@ -9,5 +11,5 @@ export async function loadLastArea(): Promise<Area | undefined> {
 }
 
 export function saveLastArea(area: Area): Promise<void> {
-  return writeDatabase((db) => saveSettings(db, { lastArea: JSON.stringify(area) }));
+  return commitChange(['area'], (db) => saveSettings(db, { lastArea: JSON.stringify(area) }));
 }

@@ -1,20 +1,27 @@
-import { readDatabase } from '~/db/database';
+import type { TaxonResponse } from '@spoorbook/contract';
+
+import { readDatabase, writeDatabase } from '~/db/database';
 import { type FetchedTaxon, findFetchedTaxon, saveFetchedTaxon } from '~/db/facts';
 import { findTaxon } from '~/db/taxa';
-import { RequestError } from '~/lib/requestError';
-import { isDiskFullError } from '~/lib/storageErrors';
 
 import { getApiClients } from './apiClients';
-import { commitChange, type DataTopic } from './changes';
-import { useNetworkStore } from './network';
-import { getWipeSignal } from './wipeSignal';
+import { type CacheableResponse, sendCachedRequest } from './cachedRequest';
+import { type DataTopic, publishChange } from './changes';
 
 /** The topics whose rows show a taxon's names or reference its id. */
 const TAXON_TOPICS: DataTopic[] = ['taxa', 'entries', 'follows', 'chat'];
 
-export interface TaxonDetails extends FetchedTaxon {
-  /** True when the data is the copy stored at `fetchedAt`, and not a new response. */
-  isCached: boolean;
+export type TaxonDetails = CacheableResponse<TaxonResponse>;
+
+async function cacheFetchedTaxon(requestedId: string, fetchedTaxon: FetchedTaxon): Promise<void> {
+  const hasChanged = await writeDatabase(async (db) => {
+    const previousTaxon = await findTaxon(db, requestedId);
+    await saveFetchedTaxon(db, fetchedTaxon);
+    return JSON.stringify(previousTaxon) !== JSON.stringify(await findTaxon(db, requestedId));
+  });
+  if (hasChanged) {
+    publishChange(TAXON_TOPICS);
+  }
 }
 
 export async function findCachedTaxonDetails(taxonId: string): Promise<TaxonDetails | undefined> {
@@ -22,45 +29,11 @@ export async function findCachedTaxonDetails(taxonId: string): Promise<TaxonDeta
   return fetchedTaxon && { ...fetchedTaxon, isCached: true };
 }
 
-async function fetchTaxonDetails(taxonId: string, signal: AbortSignal): Promise<TaxonDetails> {
-  if (!useNetworkStore.getState().isOnline) {
-    throw new RequestError({ reason: 'network', message: 'The device is offline' });
-  }
-  const wipeSignal = getWipeSignal();
-  const response = await getApiClients().species.getTaxon(taxonId, signal);
-  const fetchedTaxon = { ...response, fetchedAt: new Date().toISOString() };
-  const previousTaxon = await readDatabase((db) => findTaxon(db, taxonId));
-  const hasChanged = JSON.stringify(previousTaxon) !== JSON.stringify(response.taxon);
-  try {
-    if (!wipeSignal.aborted) {
-      await commitChange(hasChanged ? TAXON_TOPICS : [], (db) =>
-        saveFetchedTaxon(db, fetchedTaxon),
-      );
-    }
-  } catch (error) {
-    // The response is still usable when there is no space to cache it.
-    if (!isDiskFullError(error)) {
-      throw error;
-    }
-  }
-  return { ...fetchedTaxon, isCached: false };
-}
-
-/**
- * Fetches and caches a taxon with its Facts. If the request fails, returns the cached copy, or
- * rejects with the request's error when there is none.
- */
-export async function loadTaxonDetails(
-  taxonId: string,
-  signal: AbortSignal,
-): Promise<TaxonDetails> {
-  try {
-    return await fetchTaxonDetails(taxonId, signal);
-  } catch (error) {
-    const cachedDetails = await findCachedTaxonDetails(taxonId);
-    if (cachedDetails === undefined) {
-      throw error;
-    }
-    return cachedDetails;
-  }
+/** Returns a taxon with its Facts from the backend, or else from the cache. */
+export function loadTaxonDetails(taxonId: string, signal: AbortSignal): Promise<TaxonDetails> {
+  return sendCachedRequest({
+    sendRequest: () => getApiClients().species.getTaxon(taxonId, signal),
+    saveCopy: (fetchedTaxon) => cacheFetchedTaxon(taxonId, fetchedTaxon),
+    findCopy: (db) => findFetchedTaxon(db, taxonId),
+  });
 }

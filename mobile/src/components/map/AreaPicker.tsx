@@ -3,14 +3,19 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { type Area, DEFAULT_RADIUS_KM } from '~/lib/area';
 import { MAX_MAP_LATITUDE } from '~/lib/map/camera';
 import { type NumberRange, parseNumberInRange } from '~/lib/numberInput';
+import { readDevicePosition } from '~/stores/location';
+import { usePreferenceStore } from '~/stores/preferences';
 
 import { CoordinateField } from './CoordinateField';
 import { GeoMap, type GeoMapHandle } from './GeoMap';
 import { SliderField } from '../SliderField';
+import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 const LATITUDE_RANGE: NumberRange = { min: -MAX_MAP_LATITUDE, max: MAX_MAP_LATITUDE };
@@ -45,6 +50,8 @@ interface AreaPickerProps {
 export function AreaPicker({ initialArea, onChange }: AreaPickerProps) {
   const { t } = useTranslation();
   const mapRef = useRef<GeoMapHandle>(null);
+  const isLocationEnabled = usePreferenceStore((preferences) => preferences.locationEnabled);
+  const [hasLocationFailed, setHasLocationFailed] = useState(false);
   const [inputs, setInputs] = useState<AreaInputs>({
     ...(initialArea ? toCentreInputs(initialArea.centre) : { lat: '', lon: '' }),
     radiusKm: String(initialArea?.radiusKm ?? DEFAULT_RADIUS_KM),
@@ -68,6 +75,14 @@ export function AreaPicker({ initialArea, onChange }: AreaPickerProps) {
     }
   };
 
+  const locating = useAsyncAction(async () => {
+    const position = await readDevicePosition();
+    setHasLocationFailed(position === null);
+    if (position) {
+      showArea(updateInputs(toCentreInputs(position)));
+    }
+  });
+
   return (
     <View className="bg-surface">
       <GeoMap
@@ -83,12 +98,26 @@ export function AreaPicker({ initialArea, onChange }: AreaPickerProps) {
         <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
           <Icon name="add-outline" size={28} color="main" />
         </View>
+        {isLocationEnabled && (
+          <View className="absolute right-2 top-5">
+            <IconButton
+              variant="floating"
+              icon="locate-outline"
+              label={t('map.area.useLocation')}
+              isDisabled={locating.isRunning}
+              onPress={locating.run}
+            />
+          </View>
+        )}
       </GeoMap>
+      {hasLocationFailed && (
+        <Banner tone="warning" icon="location-outline" message={t('map.area.noLocation')} />
+      )}
       <View className="gap-2 px-4 py-3">
         <Text variant="caption">{t('map.area.hint')}</Text>
         <SliderField
           label={t('map.area.radius')}
-          unit={t('map.units.kilometres')}
+
           range={RADIUS_RANGE}
           step={5}
           text={inputs.radiusKm}

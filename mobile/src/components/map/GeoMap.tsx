@@ -40,6 +40,8 @@ interface GeoMapProps extends MapFeatures, MapHandlers {
   initialCamera?: Camera;
   /** Called when a pan or pinch by the user has ended. */
   onCentreChange?: (centre: Position) => void;
+  /** Set to false for a preview. */
+  hasButtons?: boolean;
   /** Must give the map a height. */
   className?: string;
   /** Absolutely positioned overlays. */
@@ -57,6 +59,7 @@ function MeasuredMap({
   ref,
   size,
   initialCamera,
+  hasButtons = true,
   onCentreChange,
   onPress,
   onCornerMove,
@@ -98,30 +101,32 @@ function MeasuredMap({
       />
       {/* Google's logo occupies the scale bar's corner and must stay visible. */}
       {!usesGoogleMaps && <ScaleBar camera={camera} />}
-      <View pointerEvents="box-none" className="absolute bottom-5 right-2 gap-2">
-        {hasFeatures && (
+      {hasButtons && (
+        <View pointerEvents="box-none" className="absolute bottom-5 right-2 gap-2">
+          {hasFeatures && (
+            <IconButton
+              variant="floating"
+              icon="scan-outline"
+              label={t('map.fit')}
+              onPress={() => moveCamera(fitFeatures(features, size))}
+            />
+          )}
           <IconButton
             variant="floating"
-            icon="scan-outline"
-            label={t('map.fit')}
-            onPress={() => moveCamera(fitFeatures(features, size))}
+            icon="add"
+            label={t('map.zoomIn')}
+            isDisabled={camera.zoom >= MAX_ZOOM}
+            onPress={() => changeZoom(1)}
           />
-        )}
-        <IconButton
-          variant="floating"
-          icon="add"
-          label={t('map.zoomIn')}
-          isDisabled={camera.zoom >= MAX_ZOOM}
-          onPress={() => changeZoom(1)}
-        />
-        <IconButton
-          variant="floating"
-          icon="remove"
-          label={t('map.zoomOut')}
-          isDisabled={camera.zoom <= getMinZoom(size)}
-          onPress={() => changeZoom(-1)}
-        />
-      </View>
+          <IconButton
+            variant="floating"
+            icon="remove"
+            label={t('map.zoomOut')}
+            isDisabled={camera.zoom <= getMinZoom(size)}
+            onPress={() => changeZoom(-1)}
+          />
+        </View>
+      )}
     </>
   );
 }
