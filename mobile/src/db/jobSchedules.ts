@@ -1,6 +1,7 @@
 import type { IdentifyResponse } from '@spoorbook/contract';
 
 import type { JobSchedule } from '~/lib/job';
+import { getVerdict } from '~/lib/verdict';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
 /**
@@ -64,9 +65,11 @@ export async function saveJobResponse(
   jobId: string,
   response: IdentifyResponse,
 ): Promise<void> {
+  const { kind, answer } = getVerdict(response);
   await db.execute(
-    `UPDATE jobs SET status = 'done', response_json = ?, error_code = NULL, error_message = NULL
+    `UPDATE jobs SET status = 'done', response_json = ?, conclusion_json = ?,
+       error_code = NULL, error_message = NULL
      WHERE id = ?`,
-    [JSON.stringify(response), jobId],
+    [JSON.stringify(response), JSON.stringify({ kind, answer }), jobId],
   );
 }

@@ -1,86 +1,73 @@
 import type { IdentifyResponse } from '@spoorbook/contract';
 
-import type { Job, JobCounts, JobErrorCode, JobStatus } from '~/lib/job';
-import type { SqlExecutor, SqlValue } from '~/platform/sqliteTypes';
+import type { Job, JobCounts, JobSummary } from '~/lib/job';
+import type { Conclusion } from '~/lib/verdict';
+import type { SqlExecutor } from '~/platform/sqliteTypes';
 
 import { type CroppedPhotoRow, type PositionColumns, toCroppedPhoto, toPosition } from './photos';
 
-interface JobRow extends PositionColumns {
-  id: string;
-  status: JobStatus;
-  attempts: number;
-  entry_id: string | null;
-  created_at: string;
-  next_attempt_at: number;
-  retry_after_at: number;
-  error_code: JobErrorCode | null;
-  error_message: string | null;
-  is_read: number;
+export type JobInput = Pick<Job, 'photos' | 'position' | 'entryId'>;
+
+type CommonFields = Pick<Job, keyof Job & keyof JobSummary>;
+
+const COMMON_COLUMNS = `id, status, attempts, entry_id AS entryId, created_at AS createdAt,
+  next_attempt_at AS nextAttemptAt, retry_after_at AS retryAfterAt, error_code AS errorCode,
+  error_message AS errorMessage`;
+
+interface JobRow extends CommonFields, PositionColumns {
   response_json: string | null;
 }
 
-export type JobInput = Pick<Job, 'photos' | 'position' | 'entryId'>;
-
-function toJobWithoutPhotos(row: JobRow): Job {
-  return {
-    id: row.id,
-    photos: [],
-    position: toPosition(row),
-    entryId: row.entry_id,
-    createdAt: row.created_at,
-    status: row.status,
-    attempts: row.attempts,
-    nextAttemptAt: row.next_attempt_at,
-    retryAfterAt: row.retry_after_at,
-    errorCode: row.error_code,
-    errorMessage: row.error_message,
-    isRead: row.is_read === 1,
-    response:
-      row.response_json === null ? null : (JSON.parse(row.response_json) as IdentifyResponse),
-  };
-}
-
-async function selectJobs(
-  db: SqlExecutor,
-  condition: string,
-  parameters: SqlValue[] = [],
-): Promise<Job[]> {
-  const jobRows = await db.query<JobRow>(
-    `SELECT * FROM jobs WHERE ${condition} ORDER BY rowid DESC`,
-    parameters,
-  );
-  const photoRows = await db.query<CroppedPhotoRow & { job_id: string }>(
-    `SELECT photos.*, job_id, crop_json
-     FROM jobs JOIN job_photos ON job_id = jobs.id JOIN photos ON photos.id = photo_id
-     WHERE ${condition} ORDER BY sort_index`,
-    parameters,
-  );
-  const jobsById = new Map(jobRows.map((row) => [row.id, toJobWithoutPhotos(row)]));
-  for (const row of photoRows) {
-    jobsById.get(row.job_id)?.photos.push(toCroppedPhoto(row));
-  }
-  return [...jobsById.values()];
+interface JobSummaryRow extends CommonFields, Pick<JobSummary, 'firstPhotoId' | 'photoCount'> {
+  conclusion_json: string | null;
+  is_read: number;
 }
 
 export async function findJob(db: SqlExecutor, jobId: string): Promise<Job | undefined> {
-  const [job] = await selectJobs(db, 'jobs.id = ?', [jobId]);
-  return job;
+  const [row] = await db.query<JobRow>(
+    `SELECT ${COMMON_COLUMNS}, coarse_lat, coarse_lon, response_json FROM jobs WHERE id = ?`,
+    [jobId],
+  );
+  if (row === undefined) {
+    return undefined;
+  }
+  const photoRows = await db.query<CroppedPhotoRow>(
+    `SELECT photos.*, crop_json FROM job_photos JOIN photos ON photos.id = photo_id
+     WHERE job_id = ? ORDER BY sort_index`,
+    [jobId],
+  );
+  const { coarse_lat, coarse_lon, response_json, ...fields } = row;
+  return {
+    ...fields,
+    photos: photoRows.map(toCroppedPhoto),
+    position: toPosition({ coarse_lat, coarse_lon }),
+    response: response_json === null ? null : (JSON.parse(response_json) as IdentifyResponse),
+  };
 }
 
 /** Newest first. */
-export function listJobs(db: SqlExecutor): Promise<Job[]> {
-  return selectJobs(db, 'TRUE');
+export async function listJobSummaries(db: SqlExecutor): Promise<JobSummary[]> {
+  const rows = await db.query<JobSummaryRow>(
+    `SELECT ${COMMON_COLUMNS}, conclusion_json, is_read,
+       (SELECT photo_id FROM job_photos WHERE job_id = jobs.id ORDER BY sort_index) AS firstPhotoId,
+       (SELECT count(*) FROM job_photos WHERE job_id = jobs.id) AS photoCount
+     FROM jobs ORDER BY rowid DESC`,
+  );
+  return rows.map(({ conclusion_json, is_read, ...fields }) => ({
+    ...fields,
+    conclusion: conclusion_json === null ? null : (JSON.parse(conclusion_json) as Conclusion),
+    isRead: is_read === 1,
+  }));
 }
 
 export async function countJobs(db: SqlExecutor): Promise<JobCounts> {
   const [counts] = await db.query<JobCounts>(
     `SELECT count(*) FILTER (WHERE status IN ('queued', 'sending')) AS waiting,
        count(*) FILTER (WHERE status = 'failed') AS failed,
-       count(*) FILTER (WHERE status = 'done' AND NOT is_read) AS unread,
-       count(*) AS total
+       count(*) FILTER (WHERE status = 'done' AND NOT is_read) AS unread
      FROM jobs`,
   );
-  return counts ?? { waiting: 0, failed: 0, unread: 0, total: 0 };
+  return counts ?? { waiting: 0, failed: 0, unread: 0 };
 }
 
 export async function insertJob(

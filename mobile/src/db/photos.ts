@@ -74,3 +74,15 @@ export async function listPhotoIds(db: SqlExecutor): Promise<string[]> {
   const rows = await db.query<{ id: string }>('SELECT id FROM photos');
   return rows.map(({ id }) => id);
 }
+
+export async function updatePhotoPosition(
+  db: SqlExecutor,
+  photoId: string,
+  { lat, lon }: Position,
+): Promise<void> {
+  await db.execute('UPDATE photos SET coarse_lat = ?, coarse_lon = ? WHERE id = ?', [
+    lat,
+    lon,
+    photoId,
+  ]);
+}

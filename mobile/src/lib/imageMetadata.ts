@@ -11,6 +11,7 @@ export interface ImageMetadata {
   position: Position | null;
 }
 
+const BMP_SIGNATURE = 0x424d;
 const EXIF_DATE_TIME_PATTERN = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d).*$/s;
 const wallClockTimeSchema = z.iso.datetime({ local: true });
 
@@ -37,7 +38,9 @@ export function readImageMetadata(content: ArrayBuffer): ImageMetadata | undefin
       includeTags: { file: true, exif: true, gps: true },
     });
   } catch {
-    return undefined;
+    // ExifReader does not know BMP, which has no metadata.
+    const isBmp = content.byteLength > 2 && new DataView(content).getUint16(0) === BMP_SIGNATURE;
+    return isBmp ? { format: 'BMP', takenAt: null, position: null } : undefined;
   }
   const format = tags.file?.FileType?.description;
   return format && { format, takenAt: readTakenAt(tags), position: readPosition(tags) };

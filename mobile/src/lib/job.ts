@@ -1,6 +1,7 @@
 import type { IdentifyResponse, Position } from '@spoorbook/contract';
 
 import type { CroppedPhoto } from './photo';
+import type { Conclusion } from './verdict';
 
 export type JobStatus = 'queued' | 'sending' | 'done' | 'failed';
 
@@ -38,6 +39,14 @@ export interface Job extends JobSchedule {
   createdAt: string;
   /** Set when `status` is `done`. */
   response: IdentifyResponse | null;
+}
+
+/** What a list needs to show a Job. */
+export interface JobSummary extends JobSchedule, Pick<Job, 'id' | 'entryId' | 'createdAt'> {
+  firstPhotoId: string | null;
+  photoCount: number;
+  /** Set when `status` is `done`. */
+  conclusion: Conclusion | null;
   /** True once the user has seen the result. */
   isRead: boolean;
 }
@@ -47,7 +56,6 @@ export interface JobCounts {
   waiting: number;
   failed: number;
   unread: number;
-  total: number;
 }
 
 /** The schedule of a new or manually retried Job. */
@@ -59,3 +67,8 @@ export const INITIAL_SCHEDULE: JobSchedule = {
   errorCode: null,
   errorMessage: null,
 };
+
+/** True if the Job has failed, or is waiting after a failed attempt. */
+export function isRetryable({ status, attempts }: JobSchedule): boolean {
+  return status === 'failed' || (status === 'queued' && attempts > 0);
+}

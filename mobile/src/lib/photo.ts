@@ -19,6 +19,10 @@ export function getPhotoFileName(photoId: string, variant: PhotoVariant): string
   return variant === 'full' ? `${photoId}.jpg` : `${photoId}.thumbnail.jpg`;
 }
 
+export function findFirstPosition(photos: Photo[]): Position | null {
+  return photos.find(({ position }) => position !== null)?.position ?? null;
+}
+
 /** A multipart file part: a file reference on phones, a Blob in the browser. */
 export type UploadPart = { uri: string; name: string; type: string } | Blob;
 

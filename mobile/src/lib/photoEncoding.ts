@@ -18,15 +18,24 @@ function downscaleSize({ width, height }: Size, scale: number): Size {
   return { width: Math.round(width * limitedScale), height: Math.round(height * limitedScale) };
 }
 
+export function getShortSide({ width, height }: Size): number {
+  'worklet';
+  return Math.min(width, height);
+}
+
+/** Scales `size` down to about `maxPixelCount`, but not below the minimum size of a photo. */
+export function limitPixelCount(size: Size, maxPixelCount: number): Size {
+  const scale = Math.sqrt(maxPixelCount / (size.width * size.height));
+  return downscaleSize(size, Math.max(scale, MIN_PHOTO_SHORT_SIDE_PX / getShortSide(size)));
+}
+
 export function getVariantEncoding(imageSize: Size, variant: PhotoVariant): JpegOptions {
-  const { width, height } = imageSize;
-  const scale =
-    variant === 'full'
-      ? Math.sqrt(MAX_STORED_PIXEL_COUNT / (width * height))
-      : THUMBNAIL_SHORT_SIDE_PX / Math.min(width, height);
   return {
     region: getWholeRegion(imageSize),
-    size: downscaleSize(imageSize, scale),
+    size:
+      variant === 'full'
+        ? limitPixelCount(imageSize, MAX_STORED_PIXEL_COUNT)
+        : downscaleSize(imageSize, THUMBNAIL_SHORT_SIDE_PX / getShortSide(imageSize)),
     quality: JPEG_QUALITIES[variant],
   };
 }

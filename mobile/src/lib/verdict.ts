@@ -12,29 +12,40 @@ const MAX_ALTERNATIVE_COUNT = 5;
 /** The ranks that can be an answer, deepest first. */
 const ANSWER_RANKS: Rank[] = ['species', 'genus', 'family', 'order', 'class'];
 
+const CONFIDENCE_LEVELS = [
+  { level: 'veryLikely', threshold: 0.9 },
+  { level: 'likely', threshold: SPECIES_THRESHOLD },
+  { level: 'possible', threshold: 0.2 },
+] as const;
+
 export interface ScoredTaxon {
   taxon: Taxon;
   /** The probability of the taxon and all its descendants, averaged over the photos. */
   confidence: number;
 }
 
-type Answer =
+export type Conclusion =
   | { kind: 'species' | 'higherRank'; answer: ScoredTaxon }
   | { kind: 'unidentified' | 'noAnimal'; answer: null };
 
-export type Verdict = Answer & {
+export type Verdict = Conclusion & {
   /** The likeliest species other than the answer, in descending order of confidence. */
   alternatives: ScoredTaxon[];
   /** True if two photos, each judged alone, have answers that cannot be the same animal. */
   hasDisagreement: boolean;
 };
 
-export function reachesThreshold(confidence: number, threshold: number): boolean {
+function reachesThreshold(confidence: number, threshold: number): boolean {
   return confidence >= threshold - TOLERANCE;
 }
 
 export function toPercent(confidence: number): number {
   return Math.round((confidence + TOLERANCE) * 100);
+}
+
+export function getConfidenceLevel(confidence: number) {
+  const match = CONFIDENCE_LEVELS.find(({ threshold }) => reachesThreshold(confidence, threshold));
+  return match?.level ?? 'unlikely';
 }
 
 function getLineageIds(taxon: Taxon): string[] {
@@ -69,7 +80,7 @@ function findDeepestConfidentTaxon(scoredTaxa: ScoredTaxon[]): ScoredTaxon | und
   return undefined;
 }
 
-function getAnswer(photos: PhotoScores[], scoredTaxa: ScoredTaxon[]): Answer {
+function getConclusion(photos: PhotoScores[], scoredTaxa: ScoredTaxon[]): Conclusion {
   const answer = findDeepestConfidentTaxon(scoredTaxa);
   if (answer) {
     return { kind: answer.taxon.rank === 'species' ? 'species' : 'higherRank', answer };
@@ -92,12 +103,21 @@ function detectDisagreement({ photos, taxa }: IdentifyResponse): boolean {
 
 export function getVerdict(response: IdentifyResponse): Verdict {
   const scoredTaxa = scoreTaxa(response.photos, response.taxa);
-  const result = getAnswer(response.photos, scoredTaxa);
+  const conclusion = getConclusion(response.photos, scoredTaxa);
   return {
-    ...result,
+    ...conclusion,
     alternatives: scoredTaxa
-      .filter((scored) => scored.taxon.rank === 'species' && scored !== result.answer)
+      .filter((scored) => scored.taxon.rank === 'species' && scored !== conclusion.answer)
       .slice(0, MAX_ALTERNATIVE_COUNT),
     hasDisagreement: detectDisagreement(response),
   };
+}
+
+/** Returns the answer and the alternatives, without the taxon `excludedId`. */
+export function listCandidates(
+  { answer, alternatives }: Verdict,
+  excludedId?: string,
+): ScoredTaxon[] {
+  const candidates = answer ? [answer, ...alternatives] : alternatives;
+  return candidates.filter(({ taxon }) => taxon.id !== excludedId);
 }

@@ -8,8 +8,14 @@ import {
 } from 'expo-image-manipulator';
 
 import type { DecodedImage, ImageFile, JpegOptions } from '~/lib/photo';
+import { limitPixelCount } from '~/lib/photoEncoding';
+import { flattenOntoWhite, hasTransparentPixel } from '~/lib/pngTransparency';
 
-import { deleteTemporaryFile, getImageUri } from './imageFiles';
+import { deleteTemporaryFile, getImageUri, writeTemporaryFile } from './imageFiles';
+
+// Transparency is handled in JavaScript, so these limits bound the time that it takes.
+const TRANSPARENCY_PROBE_PIXEL_COUNT = 256 * 256;
+const MAX_FLATTENED_PIXEL_COUNT = 1024 * 1024;
 
 function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
   return context.renderAsync().finally(() => context.release());
@@ -27,9 +33,28 @@ function transformImage(image: ImageRef, { region, size }: JpegOptions): ImageMa
     .resize(size);
 }
 
+function encodePng(image: ImageRef, maxPixelCount: number) {
+  const context = ImageManipulator.manipulate(image).resize(limitPixelCount(image, maxPixelCount));
+  return encodeImage(context, { format: SaveFormat.PNG });
+}
+
+/**
+ * Returns `image`, or replaces it with a copy on white if it has transparent pixels. Android's JPEG
+ * encoder turns them black, and the manipulator cannot draw a background.
+ */
+async function removeTransparency(image: ImageRef): Promise<ImageRef> {
+  if (!hasTransparentPixel(await encodePng(image, TRANSPARENCY_PROBE_PIXEL_COUNT))) {
+    return image;
+  }
+  const png = await encodePng(image, MAX_FLATTENED_PIXEL_COUNT).finally(() => image.release());
+  const file = writeTemporaryFile(flattenOntoWhite(png), 'png');
+  return renderImage(ImageManipulator.manipulate(file.uri)).finally(() => file.delete());
+}
+
 /** The manipulator applies the EXIF orientation when it loads a file. */
-export async function decodeImage(file: ImageFile): Promise<DecodedImage> {
-  const image = await renderImage(ImageManipulator.manipulate(getImageUri(file)));
+export async function decodeImage(file: ImageFile, format = 'JPEG'): Promise<DecodedImage> {
+  const loadedImage = await renderImage(ImageManipulator.manipulate(getImageUri(file)));
+  const image = format === 'JPEG' ? loadedImage : await removeTransparency(loadedImage);
   return {
     width: image.width,
     height: image.height,

@@ -4,6 +4,7 @@ import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
+  type LocationOptions,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
@@ -19,9 +20,15 @@ export async function requestLocationPermission(): Promise<boolean> {
 }
 
 async function requestCoarsePosition(): Promise<Position> {
+  const options: LocationOptions & PositionOptions = {
+    accuracy: Accuracy.Balanced,
+    mayShowUserSettingsDialog: false,
+    // The browser build otherwise accepts a cached position of any age.
+    maximumAge: MAX_POSITION_AGE_MS,
+  };
   const { coords } =
     (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-    (await getCurrentPositionAsync({ accuracy: Accuracy.Low, mayShowUserSettingsDialog: false }));
+    (await getCurrentPositionAsync(options));
   return roundToGrid({ lat: coords.latitude, lon: coords.longitude });
 }
 

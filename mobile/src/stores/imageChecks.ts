@@ -3,6 +3,7 @@ import { t } from 'i18next';
 
 import { type ImageMetadata, readImageMetadata } from '~/lib/imageMetadata';
 import type { DecodedImage, ImageFile, PhotoRejection, RejectionCause } from '~/lib/photo';
+import { getShortSide } from '~/lib/photoEncoding';
 import { decodeImage } from '~/platform/imageCodec';
 import { openImageFile } from '~/platform/imageFiles';
 
@@ -32,13 +33,13 @@ export async function openCheckedImage(
     return metadata;
   }
   const { format } = metadata;
-  const image = await decodeImage(file).catch(() => undefined);
+  const image = await decodeImage(file, format).catch(() => undefined);
   if (image === undefined) {
     return UNIVERSAL_FORMATS.includes(format)
       ? { reason: 'unreadable' }
       : { reason: 'unsupportedFormat', format };
   }
-  if (Math.min(image.width, image.height) < MIN_PHOTO_SHORT_SIDE_PX) {
+  if (getShortSide(image) < MIN_PHOTO_SHORT_SIDE_PX) {
     image.release();
     return { reason: 'tooSmall' };
   }

@@ -19,6 +19,8 @@ export const JOB_TABLES = [
     error_code TEXT,
     error_message TEXT,
     is_read INTEGER NOT NULL DEFAULT 0,
+    -- Derived from response_json, so that a list does not parse every response.
+    conclusion_json TEXT,
     response_json TEXT
   )`,
   `CREATE TABLE job_photos (

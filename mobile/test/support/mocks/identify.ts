@@ -3,7 +3,7 @@
 jest.mock('expo-image-manipulator', () => jest.requireActual('../imageManipulator'));
 
 jest.mock('expo-location', () => ({
-  Accuracy: { Low: 2 },
+  Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getLastKnownPositionAsync: jest.fn(async () => null),
@@ -11,3 +11,5 @@ jest.mock('expo-location', () => ({
     coords: { latitude: 51.5237, longitude: -0.1585 },
   })),
 }));
+
+jest.mock('expo-camera', () => jest.requireActual('../camera'));
