@@ -22,8 +22,8 @@ import type { SqlExecutor } from '~/platform/sqliteTypes';
 import { commitChange, subscribeToChanges } from './changes';
 import { requestConfirmation } from './dialog';
 import { showErrorToast } from './errorMessages';
-import { subscribeToReconnect } from './network';
 import { abortSend } from './jobSender';
+import { subscribeToReconnect } from './network';
 import { releasePhotos } from './photos';
 
 export function loadJob(jobId: string): Promise<Job | undefined> {

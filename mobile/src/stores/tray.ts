@@ -22,12 +22,12 @@ import {
 import { createSerialQueue } from '~/lib/serialQueue';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
-import { showErrorToast } from './errorMessages';
-import { showToast } from './toast';
 import { commitChange, publishChange } from './changes';
+import { showErrorToast } from './errorMessages';
 import { createJob } from './jobs';
 import { readDevicePosition } from './location';
 import { importPhotos, type ImportResult, releasePhotos } from './photos';
+import { showToast } from './toast';
 
 interface TrayState {
   isImporting: boolean;

@@ -17,6 +17,7 @@ import { showErrorToast } from '~/stores/errorMessages';
 import { describeRejections } from '~/stores/imageChecks';
 import { subscribeToReconnectResult } from '~/stores/jobs';
 import { useNetworkStore } from '~/stores/network';
+import { showPermissionSettings } from '~/stores/permissionSettings';
 import { showToast } from '~/stores/toast';
 import {
   addCameraPhotoToTray,
@@ -29,7 +30,6 @@ import {
 
 import { LocationPill } from './LocationPill';
 import { ServiceBanner } from './ServiceBanner';
-import { showPermissionSettings } from './showPermissionSettings';
 import { Tray } from './Tray';
 import { useCameraPermission } from './useCameraPermission';
 import { Viewfinder } from './Viewfinder';

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '~/components/ui/Pill';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { setLocationEnabled } from '~/stores/location';
+import { showPermissionSettings } from '~/stores/permissionSettings';
 import { usePreferenceStore } from '~/stores/preferences';
 import { showToast } from '~/stores/toast';
-
-import { showPermissionSettings } from './showPermissionSettings';
 
 export function LocationPill() {
   const { t } = useTranslation();

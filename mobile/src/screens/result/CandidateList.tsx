@@ -2,9 +2,9 @@ import type { Taxon } from '@spoorbook/contract';
 
 import { PressableRow } from '~/components/PressableRow';
 import { TaxonRow } from '~/components/TaxonRow';
+import { Icon } from '~/components/ui/Icon';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import type { ScoredTaxon } from '~/lib/verdict';
-import { Icon } from '~/components/ui/Icon';
 
 import { ConfidenceLabel } from './ConfidenceLabel';
 

@@ -12,11 +12,11 @@ import { showErrorToast } from '~/stores/errorMessages';
 import { markJobRead } from '~/stores/jobs';
 
 import { AnswerCard, type Choice } from './AnswerCard';
+import { CandidateChooser } from './CandidateChooser';
 import { CandidateList } from './CandidateList';
 import { PhotoTips } from './PhotoTips';
 import { ResultPhotos } from './ResultPhotos';
 import { useJobActions } from './useJobActions';
-import { CandidateChooser } from './CandidateChooser';
 
 export function FinishedJob({ job, verdict }: { job: Job; verdict: Verdict }) {
   const { t } = useTranslation();

@@ -1,0 +1,3 @@
+export async function openSystemSettings(): Promise<boolean> {
+  return false;
+}
