@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { FollowSummary } from '~/lib/follow';
+import { type FollowSummary, getFollowArea } from '~/lib/follow';
 import { formatPosition } from '~/lib/position';
 
 import { TaxonRow } from './TaxonRow';
@@ -10,7 +10,7 @@ import { UnreadCount } from './UnreadCount';
 /** The taxon, area and unread count of a Follow, as the content of a row that navigates. */
 export function FollowSummaryRow({ follow }: { follow: FollowSummary }) {
   const { t } = useTranslation();
-  const position = formatPosition({ lat: follow.centreLat, lon: follow.centreLon });
+  const position = formatPosition(getFollowArea(follow).centre);
   const captionLines: string[] = [t('follows.area', { radiusKm: follow.radiusKm, position })];
   if (follow.syncState !== 'synced') {
     captionLines.push(t(`follows.syncState.${follow.syncState}`));

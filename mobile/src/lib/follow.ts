@@ -1,10 +1,15 @@
 import {
+  type DatasetCredit,
+  type FollowRecord,
   followRecordsResponseSchema,
   followRequestSchema,
   type RecordPoint,
   type Taxon,
 } from '@spoorbook/contract';
+import { format } from 'date-fns';
 import { z } from 'zod';
+
+import type { Area } from './area';
 
 const CHECK_INTERVAL_MS = 12 * 60 * 60 * 1000;
 
@@ -34,6 +39,10 @@ export const followBatchSchema = z.object({
 });
 export type FollowBatch = z.infer<typeof followBatchSchema>;
 
+export function getFollowArea({ centreLat, centreLon, radiusKm }: Follow): Area {
+  return { centre: { lat: centreLat, lon: centreLon }, radiusKm };
+}
+
 export function isCheckDue(lastCheckedAt: string | undefined, now: Date): boolean {
   if (lastCheckedAt === undefined) {
     return true;
@@ -61,4 +70,22 @@ export function mergeBatchPoints(batches: readonly FollowBatch[]): RecordPoint[]
     pointsByPosition.set(positionKey, { ...point, count: previousCount + point.count });
   }
   return [...pointsByPosition.values()];
+}
+
+export function countBatchRecords(batches: readonly FollowBatch[]): number {
+  return batches.reduce((sum, batch) => sum + batch.response.total, 0);
+}
+
+/** Returns each distinct credit of `batches` once. */
+export function listBatchCredits(batches: readonly FollowBatch[]): DatasetCredit[] {
+  const credits = batches.flatMap((batch) => batch.response.credits);
+  return [...new Map(credits.map((credit) => [credit.source + credit.licence, credit])).values()];
+}
+
+/** Returns "May 2026", "2026" or, for an undated record, undefined. */
+export function formatRecordDate({ year, month }: FollowRecord): string | undefined {
+  if (year === null) {
+    return undefined;
+  }
+  return month === null ? String(year) : format(new Date(year, month - 1), 'MMMM yyyy');
 }

@@ -8,5 +8,5 @@ export interface ExportFile {
 }
 
 export interface PickedArchive extends RandomAccessFile {
-  name: string;
+  name: string | undefined;
 }

@@ -38,10 +38,13 @@ export async function pickArchive(): Promise<PickedArchive | undefined> {
   if (pickedFile === null) {
     return undefined;
   }
-  const { name } = pickedFile;
+  // Some Android providers use an opaque document id, without an extension, as the name.
+  const name = pickedFile.extension === '' ? undefined : pickedFile.name;
   const workingCopy = new File(getArchiveDirectory(), 'restore.zip');
   // iOS returns a temporary copy. Android returns the original, through a provider that may not seek.
-  await (Platform.OS === 'ios' ? pickedFile.move(workingCopy) : pickedFile.copy(workingCopy));
+  await (Platform.OS === 'ios'
+    ? pickedFile.move(workingCopy, { overwrite: true })
+    : pickedFile.copy(workingCopy, { overwrite: true }));
   return {
     name,
     size: workingCopy.size,

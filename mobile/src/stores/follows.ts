@@ -1,9 +1,4 @@
-import {
-  MAX_FOLLOWS_PER_INSTALL,
-  type Position,
-  roundToGrid,
-  type Taxon,
-} from '@spoorbook/contract';
+import { MAX_FOLLOWS_PER_INSTALL, roundToGrid, type Taxon } from '@spoorbook/contract';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
@@ -17,6 +12,7 @@ import {
   listFollows,
 } from '~/db/follows';
 import { saveTaxon } from '~/db/taxa';
+import type { Area } from '~/lib/area';
 import { type FollowBatch, followSchema, type FollowSummary } from '~/lib/follow';
 import { getDisplayName } from '~/lib/taxon';
 import { dismissNotification } from '~/platform/notifications';
@@ -53,10 +49,7 @@ export async function loadUnreadRecordCount(): Promise<number> {
 }
 
 /** Saves a Follow on the device. It is sent to the backend without blocking the caller. */
-export async function createFollow(
-  taxon: Taxon,
-  area: { centre: Position; radiusKm: number },
-): Promise<FollowInsertResult> {
+export async function createFollow(taxon: Taxon, area: Area): Promise<FollowInsertResult> {
   const centre = roundToGrid(area.centre);
   const follow = followSchema.parse({
     id: randomUUID(),

@@ -8,8 +8,10 @@ export interface TransferProgress {
 }
 
 export interface TransferOutcome {
-  tone: 'success' | 'warning' | 'error';
   message: string;
+  /** What a successful transfer left out. */
+  warnings?: string[];
+  isFailure?: boolean;
 }
 
 export interface TransferContext {
@@ -64,9 +66,15 @@ export function cancelTransfer(): void {
   activeTransfer?.controller.abort();
 }
 
+export function clearTransferOutcome(): void {
+  if (activeTransfer === undefined) {
+    useTransferStore.setState({ status: 'idle' }, true);
+  }
+}
+
 /** Cancels the running transfer, waits until it has closed its files, and clears the outcome. */
 export async function resetTransfer(): Promise<void> {
   cancelTransfer();
   await activeTransfer?.completion;
-  useTransferStore.setState({ status: 'idle' }, true);
+  clearTransferOutcome();
 }

@@ -14,10 +14,12 @@ import { answerConfirmation } from './dialog';
 import { enqueueFollowTask, logUnexpectedError } from './followSync';
 import { findSentInstallId } from './installId';
 import { useNetworkStore } from './network';
+import { withPhotoStoreLock } from './photos';
 import { loadPreferences } from './preferences';
 import { startRetryLoop } from './retryLoop';
 import { useToastStore } from './toast';
 import { resetTransfer } from './transfer';
+import { useTrayStore } from './tray';
 import { abortWorkInFlight } from './wipeSignal';
 
 /** Exists while the device is being wiped. Every other marker is an install ID to delete. */
@@ -32,6 +34,19 @@ async function listPendingInstallIds(): Promise<string[]> {
   return (await listWipeMarkers()).filter((name) => z.uuid().safeParse(name).success);
 }
 
+function clearTransientState(): void {
+  // Drops the toast without running its Undo or expiry callback.
+  useToastStore.setState({ toast: null });
+  useTrayStore.setState({ rejections: [] });
+  answerConfirmation(false);
+}
+
+async function deleteAllPhotoFiles(): Promise<void> {
+  for (const fileName of await listPhotoFileNames()) {
+    await deletePhotoFile(fileName);
+  }
+}
+
 /** Every step is idempotent, so an interrupted wipe runs again from the start. */
 async function wipeDevice(): Promise<void> {
   // No request can use the install ID for the first time after it has been read here.
@@ -41,31 +56,24 @@ async function wipeDevice(): Promise<void> {
     await createWipeMarker(sentInstallId);
   }
   await resetTransfer();
-  // Drops the toast without running its Undo or expiry callback.
-  useToastStore.setState({ toast: null });
-  answerConfirmation(false);
+  clearTransientState();
   // In the same tick as the deletion, so that work with the next signal sees only the new database.
   abortWorkInFlight();
   await deleteDatabase();
   await loadPreferences();
   publishChange(DATA_TOPICS);
 
-  for (const fileName of await listPhotoFileNames()) {
-    await deletePhotoFile(fileName);
-  }
+  await withPhotoStoreLock(deleteAllPhotoFiles);
   await deleteArchiveFiles();
   await clearCaches();
   await dismissAllNotifications();
   await deleteWipeMarker(DEVICE_MARKER);
 }
 
-/** Asks the backend to delete the rows of each old install ID. Never rejects. */
-export async function sendPendingDeletions(): Promise<void> {
-  if (!useNetworkStore.getState().isOnline) {
-    return;
-  }
+/** Asks the backend to delete the rows of each old install ID. */
+export function sendPendingDeletions(): Promise<void> {
   // The queue makes the deletion wait for a follow that was being sent when the wipe began.
-  await enqueueFollowTask(async (signal) => {
+  return enqueueFollowTask(async (signal) => {
     const installIds = await listPendingInstallIds();
     for (const installId of installIds) {
       await getApiClients().follow.deleteAllFollows({ installId, signal });
@@ -74,7 +82,13 @@ export async function sendPendingDeletions(): Promise<void> {
     if (installIds.length > 0 && (await listWipeMarkers()).length === 0) {
       useWipeStore.setState({ status: 'done' });
     }
-  }).catch(logUnexpectedError);
+  });
+}
+
+async function sendPendingDeletionsIfOnline(): Promise<void> {
+  if (useWipeStore.getState().status === 'pending' && useNetworkStore.getState().isOnline) {
+    await sendPendingDeletions().catch(logUnexpectedError);
+  }
 }
 
 /** Resolves once the device is wiped. `useWipeStore` tells when the backend has confirmed. */
@@ -84,7 +98,7 @@ export async function deleteEverything(): Promise<void> {
   await wipeDevice();
   const isPending = (await listPendingInstallIds()).length > 0;
   useWipeStore.setState({ status: isPending ? 'pending' : 'done' });
-  void sendPendingDeletions();
+  void sendPendingDeletionsIfOnline();
 }
 
 /** Finishes a wipe that was interrupted. Must complete before anything else reads the database. */
@@ -97,6 +111,14 @@ export async function resumeWipe(): Promise<void> {
   }
 }
 
-export function startDeletionRetries(): () => void {
-  return startRetryLoop(sendPendingDeletions);
+export function clearWipeConfirmation(): void {
+  if (useWipeStore.getState().status === 'done') {
+    useWipeStore.setState({ status: 'idle' });
+  }
+}
+
+/** Deletes the export file of the previous run, and retries pending deletions until stopped. */
+export function startPrivacyServices(): () => void {
+  deleteArchiveFiles().catch(logUnexpectedError);
+  return startRetryLoop(sendPendingDeletionsIfOnline);
 }

@@ -3,20 +3,20 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { ArchiveError } from './archiveError';
 import { MAX_MEMBER_BYTES } from './zipReader';
 
-export interface ZipInput {
-  path: string;
-  bytes: Uint8Array;
-  isCompressible: boolean;
+/** Each call must complete before the next one starts. */
+export interface ZipWriter {
+  addStored(path: string, bytes: Uint8Array): Promise<void>;
+  addDeflated(path: string, bytes: Uint8Array): Promise<void>;
+  finish(): Promise<void>;
 }
 
 /**
- * Streams `members` to `write` as a ZIP archive, with one member in memory at a time. fflate
- * switches to ZIP64 past 4 GiB or 65,535 members.
+ * Streams a ZIP archive to `write`, with one member in memory at a time. fflate switches to ZIP64
+ * past 4 GiB or 65,535 members. A member that `readZipMember` would refuse is refused here too.
  */
-export async function writeZip(
-  members: AsyncIterable<ZipInput>,
+export function createZipWriter(
   write: (chunk: Uint8Array<ArrayBuffer>) => Promise<void>,
-): Promise<void> {
+): ZipWriter {
   const pendingChunks: Uint8Array<ArrayBuffer>[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) {
@@ -24,21 +24,28 @@ export async function writeZip(
     }
     pendingChunks.push(chunk);
   });
-  const flushChunks = async () => {
+
+  async function flushChunks(): Promise<void> {
     for (const chunk of pendingChunks.splice(0)) {
       await write(chunk);
     }
-  };
+  }
 
-  for await (const { path, bytes, isCompressible } of members) {
+  async function addMember(member: ZipPassThrough | ZipDeflate, bytes: Uint8Array): Promise<void> {
     if (bytes.length > MAX_MEMBER_BYTES) {
-      throw new ArchiveError('oversizedMember', path);
+      throw new ArchiveError('oversizedMember', member.filename);
     }
-    const member = isCompressible ? new ZipDeflate(path) : new ZipPassThrough(path);
     zip.add(member);
     member.push(bytes, true);
     await flushChunks();
   }
-  zip.end();
-  await flushChunks();
+
+  return {
+    addStored: (path, bytes) => addMember(new ZipPassThrough(path), bytes),
+    addDeflated: (path, bytes) => addMember(new ZipDeflate(path), bytes),
+    finish: async () => {
+      zip.end();
+      await flushChunks();
+    },
+  };
 }
