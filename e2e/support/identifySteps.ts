@@ -46,9 +46,9 @@ export async function identifyTray(page: Page): Promise<void> {
   await expectResult(page);
 }
 
-/** Saves the Result without editing the entry, and waits for the saved sighting. */
+/** Saves the Result without editing the entry, and waits for the Dex. */
 export async function saveResult(page: Page): Promise<void> {
   await getButton(page, 'Save to Dex').click();
   await getButton(page, 'Save').click();
-  await expect(page).not.toHaveURL(/edit-entry/);
+  await expect(page.getByTestId('dex-list')).toBeVisible();
 }

@@ -1,7 +1,6 @@
-async function getPhotoDirectory(): Promise<FileSystemDirectoryHandle> {
-  const rootDirectory = await navigator.storage.getDirectory();
-  return rootDirectory.getDirectoryHandle('photos', { create: true });
-}
+import { getOpfsDirectory, listOpfsFileNames } from './opfs';
+
+const DIRECTORY_NAME = 'photos';
 
 function ignoreNotFoundError(error: unknown): undefined {
   if (error instanceof DOMException && error.name === 'NotFoundError') {
@@ -11,7 +10,7 @@ function ignoreNotFoundError(error: unknown): undefined {
 }
 
 async function findPhotoFile(fileName: string): Promise<File | undefined> {
-  const directory = await getPhotoDirectory();
+  const directory = await getOpfsDirectory(DIRECTORY_NAME);
   return directory
     .getFileHandle(fileName)
     .then((handle) => handle.getFile())
@@ -22,7 +21,7 @@ export async function writePhotoFile(
   fileName: string,
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<void> {
-  const directory = await getPhotoDirectory();
+  const directory = await getOpfsDirectory(DIRECTORY_NAME);
   const handle = await directory.getFileHandle(fileName, { create: true });
   const stream = await handle.createWritable();
   await stream.write(bytes);
@@ -46,15 +45,10 @@ export function releasePhotoUri(uri: string): void {
 }
 
 export async function deletePhotoFile(fileName: string): Promise<void> {
-  const directory = await getPhotoDirectory();
+  const directory = await getOpfsDirectory(DIRECTORY_NAME);
   await directory.removeEntry(fileName).catch(ignoreNotFoundError);
 }
 
-export async function listPhotoFileNames(): Promise<string[]> {
-  const directory = await getPhotoDirectory();
-  const fileNames: string[] = [];
-  for await (const fileName of directory.keys()) {
-    fileNames.push(fileName);
-  }
-  return fileNames;
+export function listPhotoFileNames(): Promise<string[]> {
+  return listOpfsFileNames(DIRECTORY_NAME);
 }

@@ -1,24 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '~/components/ui/Pill';
-import { useAsyncAction } from '~/hooks/useAsyncAction';
-import { setLocationEnabled } from '~/stores/location';
-import { showPermissionSettings } from '~/stores/permissionSettings';
-import { usePreferenceStore } from '~/stores/preferences';
-import { showToast } from '~/stores/toast';
+import { useLocationToggle } from '~/hooks/useLocationToggle';
 
 export function LocationPill() {
   const { t } = useTranslation();
-  const isEnabled = usePreferenceStore((preferences) => preferences.locationEnabled);
-  const toggle = useAsyncAction(async () => {
-    const isUnchanged = (await setLocationEnabled(!isEnabled)) === isEnabled;
-    if (isUnchanged) {
-      showToast({
-        message: t('identify.location.denied'),
-        action: { label: t('identify.openSettings'), onPress: showPermissionSettings },
-      });
-    }
-  });
+  const { isEnabled, toggle } = useLocationToggle();
   return (
     <Pill
       role="checkbox"
@@ -26,7 +13,7 @@ export function LocationPill() {
       label={t(isEnabled ? 'identify.location.on' : 'identify.location.off')}
       accessibilityLabel={t('identify.location.label')}
       isSelected={isEnabled}
-      onPress={toggle.run}
+      onPress={toggle}
     />
   );
 }

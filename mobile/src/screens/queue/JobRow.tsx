@@ -13,6 +13,8 @@ import { type Conclusion, toPercent } from '~/lib/verdict';
 import { useRootNavigation } from '~/navigation/routes';
 import { cancelJob, confirmJobCancellation, retryJob } from '~/stores/jobs';
 
+const TIME_FORMAT = 'd MMM, HH:mm';
+
 function ResultSummary({ conclusion, isRead }: { conclusion: Conclusion; isRead: boolean }) {
   const { t } = useTranslation();
   const { kind, answer } = conclusion;
@@ -69,7 +71,7 @@ export function JobRow({ job }: { job: JobSummary }) {
           ) : (
             <ProgressSummary job={job} />
           )}
-          <Text variant="caption">{format(job.createdAt, 'd MMM, HH:mm')}</Text>
+          <Text variant="caption">{format(job.createdAt, TIME_FORMAT)}</Text>
         </View>
       </Pressable>
       {isRetryable(job) && (
