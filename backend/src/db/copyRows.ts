@@ -14,7 +14,7 @@ const ESCAPE_SEQUENCES: Record<string, string> = {
 };
 
 function encodeValue(value: CopyRow[number]): string {
-  if (typeof value === 'string') {
+  if (typeof value === 'string' && /[\\\t\n\r]/.test(value)) {
     return value.replace(/[\\\t\n\r]/g, (character) => ESCAPE_SEQUENCES[character] ?? character);
   }
   return value === null ? '\\N' : String(value);

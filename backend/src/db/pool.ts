@@ -10,6 +10,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation adds tens of milliseconds to queries whose cost PostgreSQL overestimates.
+    options: '-c jit=off',
   });
   // A dropped connection emits "error", which ends the process unless it has a listener. The pool
   // only listens on idle clients, so each client needs a listener of its own.

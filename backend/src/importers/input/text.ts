@@ -10,7 +10,7 @@ export async function* readTextChunks(file: InputFile, encoding = 'utf-8'): Asyn
   const decoder = new DecodeStream({ transportLayerEncodingLabel: encoding });
   const chunks: AsyncIterable<string> = transformStream(await file.open(), decoder);
   for await (const chunk of chunks) {
-    yield chunk.replace(/\r+\n?/g, '\n');
+    yield chunk.includes('\r') ? chunk.replace(/\r+\n?/g, '\n') : chunk;
   }
 }
 

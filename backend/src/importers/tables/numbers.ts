@@ -2,6 +2,7 @@ export type DecimalSeparator = '.' | ',' | 'unknown';
 
 // One separator followed by exactly three digits, as in 1,234, could be either kind.
 const AMBIGUOUS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+const PLAIN_NUMBER_PATTERN = /^-?\d+(\.\d+)?$/;
 const DECIMAL_POINT_PATTERN = /^[+-]?(\d*|\d{1,3}(,\d{3})+)(\.\d+)?(e[+-]?\d+)?$/i;
 const DECIMAL_COMMA_PATTERN = /^[+-]?(\d*|\d{1,3}(\.\d{3})+)(,\d+)?(e[+-]?\d+)?$/i;
 
@@ -20,6 +21,10 @@ export function detectDecimalSeparator(cells: readonly string[]): DecimalSeparat
 
 /** Parses a decimal number with optional digit grouping. Returns NaN if invalid or ambiguous. */
 export function parseDecimal(text: string, separator: DecimalSeparator): number {
+  // Fast path for nearly every number of a large file.
+  if (separator !== ',' && PLAIN_NUMBER_PATTERN.test(text)) {
+    return Number(text);
+  }
   const compactText = text.replace('\u2212', '-').replace(/(?<=\d)[\s'’](?=\d{3}\b)/g, '');
   if (separator === ',') {
     return DECIMAL_COMMA_PATTERN.test(compactText)
