@@ -32,6 +32,7 @@ function createProject(platform, testMatch) {
       ...readdirSync(MOCKS_DIRECTORY).map((fileName) => path.join(MOCKS_DIRECTORY, fileName)),
       '<rootDir>/test/support/setup.ts',
     ],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/@react-native/babel-preset/',
