@@ -1,5 +1,6 @@
 -- A cell_id identifies a point of the 0.1° grid; see backend/src/db/gridCells.ts.
 -- A year or month of 0 means that the source does not give it.
+-- toast_tuple_target keeps arrays in the table's own pages, uncompressed, for as long as they fit.
 
 -- One row for each import that added records. Imports are serialised, so import_key and indexed_at
 -- both increase in commit order.
@@ -19,9 +20,13 @@ CREATE TABLE datasets (
 
 -- Hashes of the published identifiers of all imported records, for de-duplication. They are not
 -- linked to records, because an identifier leads to the exact location on the publisher's site.
+-- One row for each bucket, rather than for each hash, saves an index insert for every identifier.
 CREATE TABLE record_identifiers (
-  identifier_hash bigint PRIMARY KEY
-);
+  -- The top 16 bits of the hashes.
+  bucket smallint PRIMARY KEY,
+  hashes bigint[] NOT NULL
+) WITH (toast_tuple_target = 8160);
+ALTER TABLE record_identifiers ALTER hashes SET STORAGE EXTERNAL;
 
 -- No foreign keys: their per-row triggers would dominate the import time. recorded_taxa holds the
 -- reference to taxa instead.
@@ -41,28 +46,32 @@ CREATE INDEX records_taxon_key_index ON records (taxon_key, import_key, cell_id)
 CREATE TABLE recorded_taxa (
   taxon_key integer PRIMARY KEY REFERENCES taxa,
   record_count integer NOT NULL,
+  dataset_keys integer[] NOT NULL,
   -- taxon_key, followed by the keys of its ancestors up to the kingdom.
   lineage_keys integer[] NOT NULL DEFAULT '{}'
 );
 CREATE INDEX recorded_taxa_lineage_keys_index ON recorded_taxa USING gin (lineage_keys)
   WITH (fastupdate = off);
 
--- Record counts by cell, month and taxon. taxon_keys and record_counts are parallel arrays.
-CREATE TABLE cell_record_counts (
-  cell_id integer NOT NULL,
+-- Record counts by cell, taxon and data set, for one month and one tile of 8 × 8 cells. The counts
+-- are packed (see backend/src/db/cellRecordCounts.ts), because the backend sums the hundreds of
+-- thousands that a dense area has faster than PostgreSQL aggregates as many rows.
+CREATE TABLE record_tiles (
+  -- The cell_id of the south-west cell.
+  tile_id integer NOT NULL,
   month smallint NOT NULL,
-  taxon_keys integer[] NOT NULL,
-  record_counts integer[] NOT NULL,
-  dataset_keys integer[] NOT NULL,
-  PRIMARY KEY (cell_id, month)
+  entries bytea NOT NULL,
+  PRIMARY KEY (tile_id, month)
 ) WITH (toast_tuple_target = 8160);
+ALTER TABLE record_tiles ALTER entries SET STORAGE EXTERNAL;
 
 -- One row for each taxon that has too many records, with those of its descendants, to aggregate
 -- during a request.
 CREATE TABLE record_maps (
   taxon_key integer PRIMARY KEY REFERENCES taxa ON DELETE CASCADE,
   -- Side length of the map's cells, in 0.1° cells. A power of two.
-  cell_size integer NOT NULL
+  cell_size integer NOT NULL,
+  dataset_keys integer[] NOT NULL
 );
 
 -- Record counts of a map by year, month and cell. cell_ids and record_counts are parallel arrays.
@@ -73,7 +82,6 @@ CREATE TABLE record_map_months (
   total_count integer NOT NULL,
   cell_ids integer[] NOT NULL,
   record_counts integer[] NOT NULL,
-  dataset_keys integer[] NOT NULL,
   PRIMARY KEY (taxon_key, year, month),
   FOREIGN KEY (taxon_key) REFERENCES record_maps ON DELETE CASCADE
 ) WITH (toast_tuple_target = 8160);

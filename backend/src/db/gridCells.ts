@@ -70,7 +70,7 @@ function getColumnRanges(centreColumn: number, halfWidth: number): IndexRange[] 
 }
 
 /** Returns the ids of the grid points whose great-circle distance from the centre is in range. */
-export function getCircleCellRanges({ centre, radiusKm }: Circle): IndexRange[] {
+function getCircleCellRanges({ centre, radiusKm }: Circle): IndexRange[] {
   const { row: centreRow, column: centreColumn } = splitCellId(toCellId(centre));
   const centreLatitude = (centreRow - EQUATOR_ROW) * RADIANS_PER_CELL;
   const angularRadius = radiusKm / MEAN_EARTH_RADIUS_KM;
@@ -91,6 +91,12 @@ export function getCircleCellRanges({ centre, radiusKm }: Circle): IndexRange[] 
     }
   }
   return ranges;
+}
+
+export function listCircleCellIds(circle: Circle): number[] {
+  return getCircleCellRanges(circle).flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, index) => first + index),
+  );
 }
 
 /** Formats the cell ids inside `circle` as a PostgreSQL `int4multirange` literal. */

@@ -14,6 +14,13 @@ const MAP_INPUT = `
   UNION ALL
   SELECT year, month, cell_id, 1 FROM records WHERE taxon_key = ANY($2)`;
 
+/** The data sets of the taxon $1 and its descendants, those with the most species first. */
+const DATASET_KEYS = `ARRAY(
+  SELECT dataset_key FROM recorded_taxa, unnest(dataset_keys) AS dataset_key
+  WHERE lineage_keys @> ARRAY[$1::integer]
+  GROUP BY dataset_key ORDER BY count(*) DESC, dataset_key
+)`;
+
 interface MapSources {
   /** Children that have a stored map. */
   mappedKeys: number[];
@@ -55,34 +62,19 @@ async function buildRecordMap(db: Queryable, taxonKey: number): Promise<void> {
     [mappedKeys, unmappedKeys, getCoarseningMask(minCellSize)],
   );
   const cellSize = chooseCellSize(cellIds, minCellSize);
-  await db.query('INSERT INTO record_maps (taxon_key, cell_size) VALUES ($1, $2)', [
-    taxonKey,
-    cellSize,
-  ]);
   await db.query(
-    `WITH cells AS (
+    `INSERT INTO record_maps (taxon_key, cell_size, dataset_keys) VALUES ($1, $2, ${DATASET_KEYS})`,
+    [taxonKey, cellSize],
+  );
+  await db.query(
+    `INSERT INTO record_map_months (taxon_key, year, month, total_count, cell_ids, record_counts)
+     SELECT $4, year, month, sum(record_count), array_agg(cell_id), array_agg(record_count)
+     FROM (
        SELECT year, month, cell_id & $3 AS cell_id, sum(record_count)::integer AS record_count
        FROM (${MAP_INPUT}) input
        GROUP BY 1, 2, 3
-     ), month_cells AS (
-       SELECT year, month, sum(record_count) AS total_count, array_agg(cell_id) AS cell_ids,
-         array_agg(record_count) AS record_counts
-       FROM cells
-       GROUP BY year, month
-     ), month_datasets AS (
-       SELECT year, month, array_agg(dataset_key) AS dataset_keys
-       FROM (
-         SELECT year, month, unnest(dataset_keys) AS dataset_key
-         FROM record_map_months WHERE taxon_key = ANY($1)
-         UNION
-         SELECT year, month, dataset_key FROM records WHERE taxon_key = ANY($2)
-       ) input
-       GROUP BY year, month
-     )
-     INSERT INTO record_map_months
-       (taxon_key, year, month, total_count, cell_ids, record_counts, dataset_keys)
-     SELECT $4, year, month, total_count, cell_ids, record_counts, dataset_keys
-     FROM month_cells JOIN month_datasets USING (year, month)`,
+     ) cells
+     GROUP BY year, month`,
     [mappedKeys, unmappedKeys, getCoarseningMask(cellSize), taxonKey],
   );
 }
@@ -112,10 +104,10 @@ export function getTaxonMap(
   return querySingleRow(
     db,
     `WITH months AS (
-       SELECT year, month, total_count, cell_ids, record_counts, dataset_keys
+       SELECT year, month, total_count, cell_ids, record_counts
        FROM record_map_months WHERE taxon_key = $1
        UNION ALL
-       SELECT year, month, count(*)::integer, array_agg(cell_id), array_agg(1), array_agg(dataset_key)
+       SELECT year, month, count(*)::integer, array_agg(cell_id), array_agg(1)
        FROM records
        WHERE NOT EXISTS (SELECT FROM record_maps WHERE taxon_key = $1)
          AND taxon_key = ANY(ARRAY(SELECT taxon_key FROM recorded_taxa WHERE lineage_keys @> ARRAY[$1]))
@@ -145,9 +137,8 @@ export function getTaxonMap(
          SELECT json_build_object('from', min(year), 'to', max(year))
          FROM months WHERE year > 0 HAVING count(*) > 0
        ) AS "yearRange",
-       ARRAY(
-         SELECT dataset_key FROM (SELECT unnest(dataset_keys) AS dataset_key FROM selected) keys
-         GROUP BY dataset_key ORDER BY count(*) DESC, dataset_key
+       coalesce(
+         (SELECT dataset_keys FROM record_maps WHERE taxon_key = $1), ${DATASET_KEYS}
        ) AS "datasetKeys"`,
     [taxonKey, filters.year_from, filters.year_to, filters.months],
   );

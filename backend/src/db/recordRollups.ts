@@ -1,5 +1,11 @@
+import { getTileAppendStatement } from './cellRecordCounts';
 import type { Queryable } from './pool';
 import { buildMissingRecordMaps } from './recordMaps';
+
+export const MERGE_RECORDED_TAXON = `
+  ON CONFLICT (taxon_key) DO UPDATE SET
+    record_count = recorded_taxa.record_count + excluded.record_count,
+    dataset_keys = ARRAY(SELECT DISTINCT unnest(recorded_taxa.dataset_keys || excluded.dataset_keys))`;
 
 /**
  * Moves the records and follows of `sourceKey` to `targetKey`, so that the source taxon can be
@@ -14,20 +20,23 @@ export async function moveRecordsAndFollows(
     `WITH moved_follows AS (
        UPDATE follows SET taxon_key = $2 WHERE taxon_key = $1
      ), moved_records AS (
-       UPDATE records SET taxon_key = $2 WHERE taxon_key = $1 RETURNING cell_id, month
+       UPDATE records SET taxon_key = $2 WHERE taxon_key = $1 RETURNING *
      ), moved_cell_counts AS (
-       UPDATE cell_record_counts SET taxon_keys = array_replace(taxon_keys, $1, $2)
-       WHERE (cell_id, month) IN (SELECT cell_id, month FROM moved_records)
+       ${getTileAppendStatement(
+         `SELECT month, cell_id, dataset_key, change.taxon_key, sum(change.sign) AS record_count
+          FROM moved_records, (VALUES ($1::integer, -1), ($2, 1)) AS change (taxon_key, sign)
+          GROUP BY 1, 2, 3, 4`,
+       )}
      ), source AS (
-       DELETE FROM recorded_taxa WHERE taxon_key = $1 RETURNING record_count, lineage_keys
+       DELETE FROM recorded_taxa WHERE taxon_key = $1 RETURNING *
      ), target AS (
-       INSERT INTO recorded_taxa (taxon_key, record_count) SELECT $2, record_count FROM source
-       ON CONFLICT (taxon_key)
-       DO UPDATE SET record_count = recorded_taxa.record_count + excluded.record_count
+       INSERT INTO recorded_taxa (taxon_key, record_count, dataset_keys)
+       SELECT $2, record_count, dataset_keys FROM source
+       ${MERGE_RECORDED_TAXON}
        RETURNING lineage_keys
      )
      DELETE FROM record_maps USING source, target
-     WHERE taxon_key = ANY(source.lineage_keys || target.lineage_keys)`,
+     WHERE record_maps.taxon_key = ANY(source.lineage_keys || target.lineage_keys)`,
     [sourceKey, targetKey],
   );
 }

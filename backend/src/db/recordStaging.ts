@@ -1,9 +1,10 @@
 import type pg from 'pg';
 
+import { getTileAppendStatement } from './cellRecordCounts';
 import { copyRows } from './copyRows';
 import { querySingleRow } from './pool';
 import { addRecordImport } from './recordImports';
-import { refreshRecordRollups } from './recordRollups';
+import { MERGE_RECORDED_TAXON, refreshRecordRollups } from './recordRollups';
 
 /** Memory for each sort or hash table of an import. PostgreSQL spills larger ones to disk. */
 const IMPORT_WORK_MEMORY = '64MB';
@@ -49,58 +50,46 @@ export async function stageRecords(
 async function deleteStagedDuplicates(client: pg.ClientBase): Promise<number> {
   const { rowCount } = await client.query(
     `WITH identifiers AS (
-       SELECT identifier_hash, row_number,
-         stored.identifier_hash IS NULL
-           AND identifier_hash IS DISTINCT FROM previous_hash AS is_unseen
+       SELECT row_number, hash, hash >> 48 AS bucket
        FROM (
-         SELECT *, lag(identifier_hash) OVER (ORDER BY identifier_hash, row_number) AS previous_hash
-         FROM (
-           SELECT primary_hash AS identifier_hash, row_number FROM staged_records
-           UNION ALL
-           SELECT secondary_hash, row_number FROM staged_records WHERE secondary_hash IS NOT NULL
-         ) hashes
-       ) sorted
-       LEFT JOIN record_identifiers stored USING (identifier_hash)
-     ), inserted AS (
-       INSERT INTO record_identifiers SELECT identifier_hash FROM identifiers WHERE is_unseen
+         SELECT row_number, primary_hash AS hash FROM staged_records
+         UNION ALL
+         SELECT row_number, secondary_hash FROM staged_records WHERE secondary_hash IS NOT NULL
+       ) hashes
+     ), buckets AS (
+       SELECT bucket, array_agg(hash) AS hashes, array_agg(row_number) AS row_numbers
+       FROM (SELECT * FROM identifiers ORDER BY bucket) sorted
+       GROUP BY bucket
+     ), merged AS (
+       SELECT bucket, buckets.hashes, row_numbers, coalesce(stored.hashes, '{}') AS stored_hashes,
+         ARRAY(SELECT DISTINCT unnest(stored.hashes || buckets.hashes)) AS merged_hashes
+       FROM buckets LEFT JOIN record_identifiers stored USING (bucket)
+     ), saved AS (
+       INSERT INTO record_identifiers (bucket, hashes)
+       SELECT bucket, merged_hashes FROM merged
+       WHERE cardinality(merged_hashes) > cardinality(stored_hashes)
+       ON CONFLICT (bucket) DO UPDATE SET hashes = excluded.hashes
      )
-     DELETE FROM staged_records
-     WHERE row_number IN (SELECT row_number FROM identifiers WHERE NOT is_unseen)`,
+     DELETE FROM staged_records WHERE row_number IN (
+       SELECT row_number
+       FROM merged, LATERAL (
+         SELECT *, min(row_number) OVER (PARTITION BY hash) AS first_row_number
+         FROM unnest(hashes, row_numbers) AS identifier (hash, row_number)
+       ) identifier
+       WHERE cardinality(merged_hashes) < cardinality(stored_hashes) + cardinality(hashes)
+         AND (row_number > first_row_number OR hash = ANY(stored_hashes))
+     )`,
   );
   return rowCount ?? 0;
 }
 
 async function addStagedCellCounts(client: pg.ClientBase): Promise<void> {
   await client.query(
-    `INSERT INTO cell_record_counts AS stored (cell_id, month, taxon_keys, record_counts, dataset_keys)
-     SELECT cell_id, month, taxon_keys, record_counts, dataset_keys
-     FROM (
-       SELECT month, cell_id, array_agg(taxon_key) AS taxon_keys,
-         array_agg(record_count) AS record_counts
-       FROM (
-         SELECT month, cell_id, taxon_key, count(*)::integer AS record_count
-         FROM staged_records GROUP BY 1, 2, 3
-       ) counts
-       GROUP BY month, cell_id
-     ) cell_taxa
-     JOIN (
-       SELECT month, cell_id, array_agg(dataset_key) AS dataset_keys
-       FROM (SELECT DISTINCT month, cell_id, dataset_key FROM staged_records) keys
-       GROUP BY month, cell_id
-     ) cell_datasets USING (month, cell_id)
-     ORDER BY month, cell_id
-     ON CONFLICT (cell_id, month) DO UPDATE SET
-       (taxon_keys, record_counts) = (
-         SELECT array_agg(taxon_key), array_agg(record_count)
-         FROM (
-           SELECT taxon_key, sum(record_count) AS record_count
-           FROM unnest(
-             stored.taxon_keys || excluded.taxon_keys, stored.record_counts || excluded.record_counts
-           ) AS combined (taxon_key, record_count)
-           GROUP BY taxon_key
-         ) counts
-       ),
-       dataset_keys = ARRAY(SELECT DISTINCT unnest(stored.dataset_keys || excluded.dataset_keys))`,
+    getTileAppendStatement(
+      `SELECT cell_id, taxon_key, month, dataset_key, count(*) AS record_count
+       FROM (SELECT * FROM staged_records ORDER BY cell_id, taxon_key, month, dataset_key) sorted
+       GROUP BY 1, 2, 3, 4`,
+    ),
   );
 }
 
@@ -108,10 +97,10 @@ async function addStagedCellCounts(client: pg.ClientBase): Promise<void> {
 async function addStagedTaxonCounts(client: pg.ClientBase): Promise<void> {
   await client.query(
     `WITH changed AS (
-       INSERT INTO recorded_taxa (taxon_key, record_count)
-       SELECT taxon_key, count(*) FROM staged_records GROUP BY taxon_key
-       ON CONFLICT (taxon_key)
-       DO UPDATE SET record_count = recorded_taxa.record_count + excluded.record_count
+       INSERT INTO recorded_taxa (taxon_key, record_count, dataset_keys)
+       SELECT taxon_key, count(*), array_agg(DISTINCT dataset_key) FROM staged_records
+       GROUP BY taxon_key
+       ${MERGE_RECORDED_TAXON}
        RETURNING lineage_keys
      )
      DELETE FROM record_maps WHERE taxon_key IN (SELECT unnest(lineage_keys) FROM changed)`,
@@ -124,7 +113,7 @@ async function addStagedTaxonCounts(client: pg.ClientBase): Promise<void> {
  */
 export async function addStagedRecords(client: pg.ClientBase): Promise<{ duplicateCount: number }> {
   await client.query(`SET LOCAL work_mem = '${IMPORT_WORK_MEMORY}'`);
-  await client.query('ANALYZE staged_records (row_number, primary_hash, secondary_hash)');
+  await client.query('ANALYZE staged_records ');
   const duplicateCount = await deleteStagedDuplicates(client);
   const { exists: hasNewRecords } = await querySingleRow<{ exists: boolean }>(
     client,

@@ -7,11 +7,7 @@ import {
 } from '@spoorbook/contract';
 import type pg from 'pg';
 
-import {
-  countAreaRecordsByTaxon,
-  hasAreaRecords,
-  listAreaDatasetKeys,
-} from '../db/cellRecordCounts';
+import { countAreaRecordsByTaxon, getAreaRecords } from '../db/cellRecordCounts';
 import { listDatasetCredits } from '../db/datasets';
 import { coarsenToPoints } from '../db/mapCoarsening';
 import { getTaxonMap } from '../db/recordMaps';
@@ -41,11 +37,8 @@ export async function exploreArea(
   { month, lat, lon, radiusKm }: ExploreQuery,
 ): Promise<ExploreResponse> {
   const circle = { centre: { lat, lon }, radiusKm };
-  const [counts, credits] = await Promise.all([
-    countAreaRecordsByTaxon(pool, circle, month),
-    listAreaDatasetKeys(pool, circle, month).then((keys) => listDatasetCredits(pool, keys)),
-  ]);
-  const listedCounts = counts.slice(0, MAX_EXPLORE_TAXA);
+  const { taxonCounts, datasetKeys } = await getAreaRecords(pool, circle, month);
+  const listedCounts = taxonCounts.slice(0, MAX_EXPLORE_TAXA);
   const taxaByKey = await getTaxaByKey(
     pool,
     listedCounts.map(({ taxonKey }) => taxonKey),
@@ -56,8 +49,9 @@ export async function exploreArea(
       const taxon = taxaByKey.get(taxonKey);
       return taxon === undefined ? [] : [{ taxon, recordCount }];
     }),
-    taxonCount: counts.length,
-    hasAreaRecords: counts.length > 0 || (await hasAreaRecords(pool, circle)),
-    credits,
+    taxonCount: taxonCounts.length,
+    hasAreaRecords:
+      taxonCounts.length > 0 || (await countAreaRecordsByTaxon(pool, circle)).length > 0,
+    credits: await listDatasetCredits(pool, datasetKeys),
   };
 }

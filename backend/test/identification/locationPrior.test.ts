@@ -9,12 +9,12 @@ import {
   PROPERTY_OPTIONS,
   scoredPhotosArbitrary,
 } from './support/taxonomies';
-import { toCellId } from '../../src/db/gridCells';
 import {
   applyLocationPrior,
   createAreaSurvey,
 } from '../../src/services/identification/locationPrior';
 import { sumSubtrees } from '../../src/services/identification/taxonomy';
+import { createRowAt, importRecords } from '../records/support/downloads';
 
 const carnivores = createTaxonomy(
   [
@@ -88,12 +88,10 @@ describe('the location prior', () => {
 
   it('uses the records near the coordinates of a request', async () => {
     const testApp = await createColourApp();
-    await testApp.pool.query(
-      `INSERT INTO cell_record_counts
-       SELECT $1, 5, array_agg(taxon_key), array_agg(100), '{}' FROM taxa
-       WHERE scientific_name IN ('Vulpes vulpes', 'Canis lupus', 'Canis aureus')`,
-      [toCellId({ lat: 52.5, lon: 13.4 })],
+    const rows = ['Vulpes vulpes', 'Canis lupus', 'Canis aureus'].flatMap((species) =>
+      Array(100).fill(createRowAt(52.5, 13.4, { species })),
     );
+    await importRecords(testApp.pool, rows);
     const foxOrCoyote = [await createJpeg('magenta')];
 
     const nearby = await identifyPhotos(testApp, foxOrCoyote, { lat: '52.3', lon: '13.1' });

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { readAlaTitles, readEmlMetadata } from './datasetMetadata';
 import type { Dataset } from '../../db/datasets';
+import { requireDecodedText } from '../input/text';
 import type { ColumnReader, Row, Table } from '../tables/table';
 
 const PORTALS = [
@@ -26,7 +27,8 @@ function getLookupKey(externalId: string, licence: string): string {
  * URL on a portal, or else by the archive's title, the name in its rows or the file name.
  */
 export class DatasetCollector {
-  private readonly datasets = new Map<string, CollectedDataset>();
+  /** A data set has one element for each licence. */
+  private readonly datasetsById = new Map<string, CollectedDataset[]>();
   private readonly storedKeys: Map<string, number>;
   private readonly readPortalId: ColumnReader;
   private readonly readName: ColumnReader;
@@ -58,16 +60,16 @@ export class DatasetCollector {
   findOrAddKey(row: Row, licence: string): number {
     const portalId = this.readPortalId(row);
     const name = this.readName(row);
-    const externalId = portalId
-      ? this.datasetUrl + portalId
-      : (this.archiveTitle ?? (name || this.fileName));
-    const lookupKey = getLookupKey(externalId, licence);
-    let dataset = this.datasets.get(lookupKey);
+    const id = portalId || (this.archiveTitle ?? (name || this.fileName));
+    const variants = this.datasetsById.get(id) ?? [];
+    let dataset = variants.find((variant) => variant.licence === licence);
     if (dataset === undefined) {
-      const isStored = this.storedKeys.has(lookupKey);
-      const key = this.storedKeys.get(lookupKey) ?? ++this.lastKey;
+      const externalId = portalId ? this.datasetUrl + portalId : id;
+      const storedKey = this.storedKeys.get(getLookupKey(externalId, licence));
+      const key = storedKey ?? ++this.lastKey;
+      const isStored = storedKey !== undefined;
       dataset = structuredClone({ key, externalId, licence, portalId, sharedName: name, isStored });
-      this.datasets.set(structuredClone(lookupKey), dataset);
+      this.datasetsById.set(structuredClone(id), [...variants, dataset]);
     } else if (dataset.sharedName !== name) {
       dataset.sharedName = '';
     }
@@ -78,14 +80,15 @@ export class DatasetCollector {
   async listChanges(): Promise<Dataset[]> {
     const { file } = this.table;
     const alaTitles = await readAlaTitles(file);
+    const datasets = [...this.datasetsById.values()].flat();
     const changes: Dataset[] = [];
-    for (const { portalId, sharedName, isStored, ...dataset } of this.datasets.values()) {
+    for (const { portalId, sharedName, isStored, ...dataset } of datasets) {
       const title =
         alaTitles.get(portalId) ?? (await readEmlMetadata(file, `dataset/${portalId}.xml`)).title;
       const name = title ?? sharedName;
       const source = portalId && name ? `${name} (${dataset.externalId})` : dataset.externalId;
       if (!isStored || title !== undefined) {
-        changes.push({ ...dataset, source });
+        changes.push({ ...dataset, source: requireDecodedText(source) });
       }
     }
     return changes;

@@ -73,19 +73,19 @@ function createTaxonKeyReader(
   );
   const readKingdom = table.createColumnReader('kingdom');
   const readLineage = createLineageReader(table);
-  const taxonKeysByName = new Map<string, number>();
+  const matchesByName = new Map<string, { kingdom: string; taxonKey: number }>();
   return (row) => {
     const name = readName(row);
+    const kingdom = readKingdom(row);
+    const match = matchesByName.get(name);
     // A plant can have the same name as an animal.
-    const qualifiedName = `${readKingdom(row)} ${name}`;
-    const knownKey = taxonKeysByName.get(qualifiedName);
-    if (knownKey !== undefined) {
-      return knownKey;
+    if (match?.kingdom === kingdom) {
+      return match.taxonKey;
     }
-    const lineage = readLineage(row);
+    const lineage = structuredClone(readLineage(row));
     const species = findOrAddSpecies(catalogue, name, lineage);
     if (species !== undefined) {
-      taxonKeysByName.set(structuredClone(qualifiedName), species.key);
+      matchesByName.set(structuredClone(name), structuredClone({ kingdom, taxonKey: species.key }));
     } else if (isOutsideAnimalKingdom(lineage)) {
       counts.addSkipped('not an animal');
     } else {
