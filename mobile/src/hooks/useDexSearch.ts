@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { EMPTY_FILTERS } from '~/lib/dexSearch/filters';
 import { type DexSearch, type DexSearchResult, searchDex } from '~/stores/dexSearch';
+import { getWipeSignal } from '~/stores/wipeSignal';
 
 import { type AsyncData, useAsyncData } from './useAsyncData';
 
@@ -33,5 +34,14 @@ export function useDexSearch(): DexSearchState {
       setLimit((previousLimit) => (rowCount === previousLimit ? 2 * rowCount : previousLimit)),
     [],
   );
+
+  // The text and the place filter are user data, which "Delete everything" must not leave behind.
+  useEffect(() => {
+    const wipeSignal = getWipeSignal();
+    const resetSearch = () => setSearch(INITIAL_SEARCH);
+    wipeSignal.addEventListener('abort', resetSearch);
+    return () => wipeSignal.removeEventListener('abort', resetSearch);
+  }, [search]);
+
   return { search, result, updateSearch, loadMoreRows };
 }
