@@ -16,7 +16,7 @@ const MAP_INPUT = `
 
 /** The data sets of the taxon $1 and its descendants, those with the most species first. */
 const DATASET_KEYS = `ARRAY(
-  SELECT dataset_key FROM recorded_taxa, unnest(dataset_keys) AS dataset_key
+  SELECT unnest(dataset_keys) AS dataset_key FROM recorded_taxa
   WHERE lineage_keys @> ARRAY[$1::integer]
   GROUP BY dataset_key ORDER BY count(*) DESC, dataset_key
 )`;

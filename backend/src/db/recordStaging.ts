@@ -46,7 +46,10 @@ export async function stageRecords(
   );
 }
 
-/** Stores the unseen identifiers, deletes the staged duplicates and returns their number. */
+/**
+ * Stores the unseen identifiers, deletes the staged duplicates and returns their number. Only a
+ * bucket that grew by fewer hashes than it received is searched for duplicates.
+ */
 async function deleteStagedDuplicates(client: pg.ClientBase): Promise<number> {
   const { rowCount } = await client.query(
     `WITH identifiers AS (
@@ -83,6 +86,7 @@ async function deleteStagedDuplicates(client: pg.ClientBase): Promise<number> {
   return rowCount ?? 0;
 }
 
+/** Nearly every row is a group of its own, for which a sort is faster than a hash table. */
 async function addStagedCellCounts(client: pg.ClientBase): Promise<void> {
   await client.query(
     getTileAppendStatement(
@@ -113,7 +117,7 @@ async function addStagedTaxonCounts(client: pg.ClientBase): Promise<void> {
  */
 export async function addStagedRecords(client: pg.ClientBase): Promise<{ duplicateCount: number }> {
   await client.query(`SET LOCAL work_mem = '${IMPORT_WORK_MEMORY}'`);
-  await client.query('ANALYZE staged_records ');
+  await client.query('ANALYZE staged_records');
   const duplicateCount = await deleteStagedDuplicates(client);
   const { exists: hasNewRecords } = await querySingleRow<{ exists: boolean }>(
     client,

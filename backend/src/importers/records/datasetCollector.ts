@@ -86,7 +86,9 @@ export class DatasetCollector {
       const title =
         alaTitles.get(portalId) ?? (await readEmlMetadata(file, `dataset/${portalId}.xml`)).title;
       const name = title ?? sharedName;
-      const source = portalId && name ? `${name} (${dataset.externalId})` : dataset.externalId;
+      // Portals publish some names with encoding damage. The URL alone identifies the data set.
+      const hasUsableName = portalId !== '' && name !== '' && !name.includes('\uFFFD');
+      const source = hasUsableName ? `${name} (${dataset.externalId})` : dataset.externalId;
       if (!isStored || title !== undefined) {
         changes.push({ ...dataset, source: requireDecodedText(source) });
       }

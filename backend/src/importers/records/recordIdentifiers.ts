@@ -4,6 +4,8 @@ import type { Row, Table } from '../tables/table';
 const GLOBAL_ID_PATTERN = /^(https?:|urn:)|[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
 
 const CONTENT_COLUMNS = [
+  'id',
+  'recordID',
   'occurrenceID',
   'institutionCode',
   'catalogNumber',
@@ -12,6 +14,7 @@ const CONTENT_COLUMNS = [
   'decimalLatitude',
   'decimalLongitude',
   'eventDate',
+  'eventTime',
   'year',
   'month',
   'day',
@@ -44,6 +47,12 @@ export function createIdentifierReader(table: Table): (row: Row) => RecordIdenti
   const readPortalId = createPortalIdReader(table);
   const readOccurrenceId = table.createColumnReader('occurrenceID');
   const contentReaders = CONTENT_COLUMNS.map((column) => table.createColumnReader(column));
+  // A copy of the file that was saved with decimal commas has the same content.
+  const readContent = (row: Row) =>
+    contentReaders
+      .map((read) => read(row))
+      .join('|')
+      .replaceAll(',', '.');
   return (row) => {
     const portalId = readPortalId(row);
     const occurrenceId = readOccurrenceId(row);
@@ -53,6 +62,6 @@ export function createIdentifierReader(table: Table): (row: Row) => RecordIdenti
     if (portalId !== null) {
       return [portalId, globalId];
     }
-    return [globalId ?? JSON.stringify(contentReaders.map((read) => read(row))), null];
+    return [globalId ?? readContent(row), null];
   };
 }

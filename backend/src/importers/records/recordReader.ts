@@ -56,7 +56,7 @@ function createLicenceReader(
       decisionsByText.set(structuredClone(text), decision);
     }
     if (!decision.isAllowed) {
-      counts.addSkipped(decision.skipReason);
+      counts.addSkippedExample(decision.skipReason, text || 'an empty or missing license column');
       return undefined;
     }
     return decision.licence.name;
