@@ -33,7 +33,7 @@ export function TaxonRow({ taxon, leading, caption, trailing }: TaxonRowProps) {
           <LatinName variant="rowTitle" taxon={taxon} />
         )}
         <Text variant="caption">
-          {hasCommonName && <LatinName taxon={taxon} />}
+          {hasCommonName && <LatinName variant="caption" taxon={taxon} />}
           {hasCommonName && family && ' · '}
           {family?.scientificName}
         </Text>

@@ -40,6 +40,8 @@ export function RootNavigator() {
           // On iOS 26 the back gesture covers the screen by default, and competes with maps and sliders.
           fullScreenGestureEnabled: false,
           headerBackButtonDisplayMode: 'minimal',
+          // Only the browser's header reads this option. The native headers have their own margin.
+          headerRightContainerStyle: { paddingRight: 12 },
           headerTitleStyle: { fontSize: 18, fontWeight: '600' },
         })}
       >

@@ -1,3 +1,4 @@
+import { startDayRolloverMonitor } from './dayRollover';
 import { startFollowChecks } from './followChecks';
 import { startIdentifyServices } from './identifyServices';
 import { loadNetworkState, startNetworkMonitor } from './network';
@@ -15,6 +16,7 @@ export function startForegroundServices(): () => void {
   const stopFunctions = [
     startNetworkMonitor(),
     startIdentifyServices(),
+    startDayRolloverMonitor(),
     startFollowChecks(),
     startPrivacyServices(),
   ];

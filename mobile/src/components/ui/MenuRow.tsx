@@ -53,6 +53,8 @@ interface SwitchRowProps extends RowContentProps {
 
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
   const palette = usePalette();
+  // Only react-native-web reads activeThumbColor.
+  const thumbColors = { thumbColor: palette.white, activeThumbColor: palette.white };
   return (
     <View className={ROW_CLASSES}>
       {/* Extends the touch target to the label. Screen readers use the switch itself. */}
@@ -68,7 +70,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
         aria-label={content.label}
         value={value}
         onValueChange={onChange}
-        thumbColor={palette.white}
+        {...thumbColors}
         trackColor={{ false: palette.caption, true: palette.accent }}
       />
     </View>

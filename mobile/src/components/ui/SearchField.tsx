@@ -22,8 +22,8 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        placeholderTextColor={usePalette().caption}
-        className="min-h-11 min-w-0 flex-1 text-[16px] text-main web:outline-none"
+        placeholderTextColor={usePalette().secondary}
+        className="min-h-11 min-w-0 flex-1 text-[16px] text-main web:outline-none web:placeholder:text-secondary"
         {...props}
       />
       {props.value !== '' && (
