@@ -7,13 +7,14 @@ import type { Queryable } from './pool';
 
 const MAX_RESULT_COUNT = 30;
 const TRIGRAM_LENGTH = 3;
+const MIN_COMPOUND_WORD_LENGTH = 6;
 
 /** The conditions of the partial indexes of taxon_search_names, in search order. */
 const STARTER_CONDITION = 'prominence <= 4';
 const IMPORTED_CONDITIONS = ['prominence = 5', 'prominence = 6'];
 
 function toSearchText(text: string): string {
-  return ` ${normalizeSearchText(text).replaceAll('gray', 'grey')} `;
+  return ` ${normalizeSearchText(text.replace(/[,.()"“”]/g, ' ')).replaceAll('gray', 'grey')} `;
 }
 
 function escapeLikePattern(text: string): string {
@@ -46,12 +47,18 @@ export async function refreshSearchIndex(db: Queryable): Promise<void> {
 
 async function searchPartition(db: Queryable, searchText: string, condition: string) {
   const words = searchText.trim().split(' ').map(escapeLikePattern);
+  const wordConditions = words.map((word, index) => {
+    // Lets "honeybee" find "Honey Bee". No index supports this, so it applies to starter names only.
+    const ignoresSpaces =
+      condition === STARTER_CONDITION && word.length >= MIN_COMPOUND_WORD_LENGTH;
+    return `${ignoresSpaces ? "replace(search_text, ' ', '')" : 'search_text'} LIKE $${index + 5}`;
+  });
   const { rows } = await db.query<{ taxon_key: number }>(
     `WITH matches AS (
        SELECT * FROM taxon_search_names WHERE search_text = $1
        UNION ALL
        SELECT * FROM taxon_search_names
-       WHERE ${condition} ${words.map((_, index) => `AND search_text LIKE $${index + 5}`).join(' ')}
+       WHERE ${condition} AND ${wordConditions.join(' AND ')}
      )
      SELECT taxon_key FROM matches
      GROUP BY taxon_key, prominence
@@ -93,6 +100,10 @@ export async function searchTaxonKeys(db: Queryable, query: string): Promise<num
     if (taxonKeys.size < MAX_RESULT_COUNT) {
       (await searchPartition(db, searchText, condition)).forEach((key) => taxonKeys.add(key));
     }
+  }
+  const singularQuery = query.replace(/(?<=\p{L}{2}[^s])(ies|es|s)$/iu, '');
+  if (taxonKeys.size === 0 && singularQuery !== query) {
+    return searchTaxonKeys(db, singularQuery);
   }
   return [...taxonKeys].slice(0, MAX_RESULT_COUNT);
 }

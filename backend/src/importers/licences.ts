@@ -19,16 +19,20 @@ const NO_CONDITIONS = {
  * such as CC_BY_NC_4_0. Returns undefined for any other `text`.
  */
 export function parseLicence(text: string): Licence | undefined {
-  const words = text.toLowerCase().replace(/[^a-z0-9]+/g, ' ');
+  const words =
+    text
+      .toLowerCase()
+      .match(/[a-z]+|\d+/g)
+      ?.join(' ') ?? '';
   if (/\b(not|all rights reserved)\b/.test(words)) {
     return undefined;
   }
   if (
     /\b(cc ?by|creativecommons org licenses by|(cc|creative commons) attribution)\b/.test(words)
   ) {
-    const isNonCommercial = /\b(nc|non ?commercial)\b/.test(words);
-    const isShareAlike = /\b(sa|share ?alike)\b/.test(words);
-    const forbidsDerivatives = /\b(nd\b|no ?deriv)/.test(words);
+    const isNonCommercial = /\b(nc(sa|nd)?|non ?commercial)\b/.test(words);
+    const isShareAlike = /\b((nc)?sa|share ?alike)\b/.test(words);
+    const forbidsDerivatives = /\b((nc)?nd\b|no ?deriv)/.test(words);
     const terms = ['BY', isNonCommercial && 'NC', isShareAlike && 'SA', forbidsDerivatives && 'ND'];
     const version = /\b[1-4] [015]\b/.exec(words)?.[0].replace(' ', '.');
     const name = ['CC', terms.filter(Boolean).join('-'), version].filter(Boolean).join(' ');

@@ -75,7 +75,7 @@ function readValues(mapping: TraitMapping, row: TraitRow): TraitValues {
   try {
     return mapping.getValues(row);
   } catch (cause) {
-    throw new ImportError(`invalid row for ${mapping.getScientificName(row)}`, { cause });
+    throw new ImportError(`cannot read the row of ${mapping.getScientificName(row)}`, { cause });
   }
 }
 

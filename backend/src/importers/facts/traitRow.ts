@@ -18,15 +18,15 @@ export class TraitRow {
     return readCell(this.row);
   }
 
-  /** Whether the cell equals one of `values`, ignoring case. */
+  /** Whether the cell equals one of `values`, ignoring case and a final full stop. */
   isOneOf(column: string, ...values: string[]): boolean {
-    const text = this.getText(column).toLowerCase();
+    const text = this.getText(column).normalize('NFKC').toLowerCase().replace(/\.$/, '');
     return values.some((value) => value.toLowerCase() === text);
   }
 
   /** Returns the cell times `factor`. Zero and negative codes such as -999 count as missing. */
   getNumber(column: string, factor = 1): number | undefined {
-    const text = this.getText(column);
+    const text = this.getRequiredText(column);
     const value = this.table.parseNumber(text);
     if (text !== '' && !Number.isFinite(value)) {
       throw new ImportError(`"${text}" in column ${column} is not a number such as 1234.5`);
@@ -54,7 +54,15 @@ export class TraitRow {
 
   /** Reads a Red List code, which may have a remark such as "CR (PE)" or "LC (as Mus minor)". */
   getConservationCategory(column: string): ConservationCategory | undefined {
-    const code = this.getText(column).replace(/\s*\(.*/, '');
+    const code = this.getRequiredText(column).replace(/\s*\(.*/, '');
     return conservationCategorySchema.safeParse(code.toUpperCase()).data;
+  }
+
+  /** An absent column must not pass for missing values, which would delete imported facts. */
+  private getRequiredText(column: string): string {
+    if (!this.readersByColumn.has(column) && !this.table.hasColumns(column)) {
+      throw new ImportError(`the column ${column} is missing`);
+    }
+    return this.getText(column);
   }
 }

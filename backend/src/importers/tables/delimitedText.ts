@@ -37,11 +37,23 @@ function parseChunks(text: Readable, dialect: Dialect): AsyncIterable<Papa.Parse
   return results;
 }
 
+function isLastRowShort([previousRow, lastRow]: Row[]): boolean {
+  return (
+    previousRow !== undefined &&
+    lastRow !== undefined &&
+    lastRow.length > 1 &&
+    lastRow.length < previousRow.length
+  );
+}
+
 /** Streams all rows of `file` in batches, including the header and empty rows. */
 export async function* readDelimitedRows(file: InputFile, dialect: Dialect): AsyncGenerator<Row[]> {
   const text = Readable.from(readTextChunks(file, dialect.encoding));
   let rowCount = 0;
   let pendingChunkCount = 0;
+  let lastChunk = '';
+  let lastRows: Row[] = [];
+  text.on('data', (chunk: string) => (lastChunk = chunk || lastChunk));
   for await (const { data, errors } of parseChunks(text, dialect)) {
     pendingChunkCount = data.length === 0 ? pendingChunkCount + 1 : 0;
     // An error in the incomplete last row of a chunk is reported again with the next chunk.
@@ -50,7 +62,11 @@ export async function* readDelimitedRows(file: InputFile, dialect: Dialect): Asy
       throw new ImportError(`row ${rowCount + (quoteError?.row ?? 0) + 1} has an unmatched quote`);
     }
     rowCount += data.length;
+    lastRows = [...lastRows, ...data.slice(-2)].slice(-2);
     yield data;
+  }
+  if (!lastChunk.endsWith('\n') && isLastRowShort(lastRows)) {
+    throw new ImportError(`the file ends in the middle of row ${rowCount}; it may be truncated`);
   }
 }
 

@@ -15,7 +15,9 @@ const NOT_ACCEPTED_PATTERN = /synonym|invalid|unaccepted|not accepted/i;
 const ENGLISH_PATTERN = /^(en([-_].*)?|eng|english)$/i;
 
 function parseRank(text: string): NameUsage['rank'] {
-  return [...RANKS, 'subspecies' as const].find((rank) => rank === text.toLowerCase());
+  return [...RANKS, 'subspecies' as const].find(
+    (rank) => rank === text.toLowerCase().replace(/\.$/, ''),
+  );
 }
 
 function createUsageReader(table: Table): (row: Row) => NameUsage {

@@ -1,5 +1,5 @@
 /** Words that take the position of an epithet in a name that identifies no single species. */
-const QUALIFIER_PATTERN = /^(spp?|sp-.*|cf|aff|nr|x|indet|species|spec|hybrid|complex)$/;
+const QUALIFIER_PATTERN = /^(spp?|sp-.*|cf|aff|nr|x|indet|spec|species|hybrid)$/;
 /** Lower-case words that start the author of a genus, as in "Lasius de Geer". */
 const AUTHOR_PARTICLE_PATTERN = /^(de|van|von|der|du|da|di|le|la|et|and|in)$/;
 const HYBRID_PATTERN = /\sx\s|×/;
