@@ -3,14 +3,20 @@ import { t } from 'i18next';
 import { hasNotificationPermission, requestNotificationPermission } from '~/platform/notifications';
 
 import { requestConfirmation } from './dialog';
+import { showPermissionSettings } from './permissionSettings';
 import { updatePreferences, usePreferenceStore } from './preferences';
 import { showToast } from './toast';
 
-/** Resolves to the new value of the preference, which stays off if the permission is denied. */
-export async function setNotificationsEnabled(isRequested: boolean): Promise<boolean> {
+/** The preference stays off, and a toast says why, if the permission is denied. */
+export async function setNotificationsEnabled(isRequested: boolean): Promise<void> {
   const notificationsEnabled = isRequested && (await requestNotificationPermission());
   await updatePreferences({ notificationsEnabled });
-  return notificationsEnabled;
+  if (isRequested && !notificationsEnabled) {
+    showToast({
+      message: t('more.settings.notificationsBlocked'),
+      action: { label: t('identify.openSettings'), onPress: showPermissionSettings },
+    });
+  }
 }
 
 /** Turns the preference off if the permission has been revoked in the system settings. */
@@ -31,7 +37,7 @@ export async function offerNotifications(): Promise<void> {
     confirmLabel: t('follows.create.notifyConfirm'),
     cancelLabel: t('follows.create.notifyDecline'),
   });
-  if (isAccepted && !(await setNotificationsEnabled(true))) {
-    showToast({ message: t('more.settings.notificationsBlocked') });
+  if (isAccepted) {
+    await setNotificationsEnabled(true);
   }
 }

@@ -1,0 +1,4 @@
+jest.mock('expo-sharing', () => ({
+  ...jest.requireActual('expo-sharing'),
+  shareAsync: jest.fn(async () => undefined),
+}));
