@@ -9,6 +9,7 @@ import { deletePhotoFile, listPhotoFileNames } from '~/platform/photoFiles';
 import { createWipeMarker, deleteWipeMarker, listWipeMarkers } from '~/platform/wipeMarkers';
 
 import { getApiClients } from './apiClients';
+import { useNewBadgeStore } from './badges';
 import { DATA_TOPICS, publishChange } from './changes';
 import { answerConfirmation } from './dialog';
 import { enqueueFollowTask, logUnexpectedError } from './followSync';
@@ -19,7 +20,7 @@ import { loadPreferences } from './preferences';
 import { startRetryLoop } from './retryLoop';
 import { useToastStore } from './toast';
 import { resetTransfer } from './transfer';
-import { useTrayStore } from './tray';
+import { dismissRejections } from './tray';
 import { abortWorkInFlight } from './wipeSignal';
 
 /** Exists while the device is being wiped. Every other marker is an install ID to delete. */
@@ -37,7 +38,8 @@ async function listPendingInstallIds(): Promise<string[]> {
 function clearTransientState(): void {
   // Drops the toast without running its Undo or expiry callback.
   useToastStore.setState({ toast: null });
-  useTrayStore.setState({ rejections: [] });
+  useNewBadgeStore.setState({ codes: [] });
+  dismissRejections();
   answerConfirmation(false);
 }
 

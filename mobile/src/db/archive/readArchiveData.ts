@@ -12,7 +12,7 @@ import { listAllChatMessages } from '../chatMessages';
 import { listEntries } from '../entries';
 import { listFollowBatches } from '../followBatches';
 import { listFollows } from '../follows';
-import { listJobs } from '../jobs';
+import { findJob, listJobSummaries } from '../jobs';
 import { listNotebookPages } from '../notebookPages';
 import { type PhotoRow, toPhoto } from '../photos';
 import { getPreferences } from '../settings';
@@ -38,10 +38,16 @@ async function readFollows(db: SqlExecutor): Promise<ArchiveData['follows']> {
 }
 
 async function readJobs(db: SqlExecutor): Promise<ArchiveData['jobs']> {
-  const jobs = (await listJobs(db)).reverse();
-  return jobs.map(({ id, photos, position, entryId, createdAt, response, isRead }) => {
-    return { id, photos: photos.map(toPhotoCrop), position, entryId, createdAt, response, isRead };
-  });
+  const jobs: ArchiveData['jobs'] = [];
+  for (const { id } of (await listJobSummaries(db)).reverse()) {
+    const job = await findJob(db, id);
+    if (job !== undefined) {
+      const { position, entryId, createdAt, response, isRead } = job;
+      const photos = job.photos.map(toPhotoCrop);
+      jobs.push({ id, photos, position, entryId, createdAt, response, isRead });
+    }
+  }
+  return jobs;
 }
 
 async function readDrafts(db: SqlExecutor): Promise<ArchivedDraft[]> {

@@ -19,7 +19,7 @@ export const more = {
     notificationsBlocked: 'Notifications are blocked for Spoorbook.',
     confidenceHeading: 'Confidence display',
     confidence: { percentage: 'Percentage', percentageWithWords: 'Percentage with words' },
-    confidenceExample: { percentage: 'Red Fox, 82%', percentageWithWords: 'Red Fox, 82%, likely' },
+    confidenceExample: 'For example: {{example}}',
     themeHeading: 'Theme',
     theme: { system: 'Same as device', light: 'Light', dark: 'Dark' },
   },

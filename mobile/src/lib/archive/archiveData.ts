@@ -83,10 +83,11 @@ export function listReferencedTaxonIds({ entries, follows, chatMessages }: Taxon
   return [...new Set([...entries, ...follows, ...chatMessages].map((owner) => owner.taxonId))];
 }
 
-/** Returns false if an id is repeated, or refers to a photo or taxon that `data` does not hold. */
+/** Returns false if an id is repeated, or refers to an item that `data` does not hold. */
 export function hasValidReferences(data: ArchiveData): boolean {
   const photoIds = new Set(data.photos.map((photo) => photo.id));
   const taxonIds = new Set(data.taxa.map((taxon) => taxon.id));
+  const entryIds = new Set(data.entries.map((entry) => entry.id));
   const photoIdGroups = listPhotoIdGroups(data);
   const idLists = [
     ...photoIdGroups,
@@ -96,6 +97,7 @@ export function hasValidReferences(data: ArchiveData): boolean {
   return (
     idLists.every((ids) => new Set(ids).size === ids.length) &&
     photoIdGroups.flat().every((photoId) => photoIds.has(photoId)) &&
+    data.jobs.every(({ entryId }) => entryId === null || entryIds.has(entryId)) &&
     listReferencedTaxonIds(data).every((taxonId) => taxonIds.has(taxonId))
   );
 }

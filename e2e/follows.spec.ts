@@ -1,0 +1,53 @@
+import { expect } from '@playwright/test';
+
+import { getButton } from './support/identifySteps';
+import { followRedFox, openMoreScreen } from './support/privacySteps';
+import { test } from './support/standInTest';
+
+test('an open app checks its follows after 12 hours', async ({ page, standIns }) => {
+  await page.clock.install();
+  await followRedFox(page, '51.5', '-0.2');
+  await page.getByRole('tab', { name: 'More' }).click();
+
+  await page.clock.fastForward('11:50:00');
+  await expect(getButton(page, /^Follows/)).toBeVisible();
+  expect(await standIns.getRequests('getUpdates')).toEqual([]);
+  await page.clock.fastForward('00:11:00');
+
+  await expect(getButton(page, /^Follows.*3 new records/)).toBeVisible();
+});
+
+test('opened records become read, stay on screen, and remain under Earlier', async ({ page }) => {
+  await followRedFox(page, '51.5', '-0.2');
+  await openMoreScreen(page, 'Follows');
+  await getButton(page, 'Check now').click();
+
+  await getButton(page, /^Red Fox.*3 new records/).click();
+  await expect(page.getByRole('radio', { name: 'New (3)' })).toBeChecked();
+  await expect(page.getByRole('img', { name: '3 new records' })).toBeHidden();
+  await expect(page.getByText('November 2025')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'No new records' })).toBeVisible();
+  await page.getByRole('radio', { name: 'Earlier (3)' }).click();
+  await expect(page.getByText('November 2025')).toBeVisible();
+});
+
+test('a swipe and a tap delete a follow on the device and the backend', async ({
+  page,
+  standIns,
+}) => {
+  await followRedFox(page, '51.5', '-0.2');
+  await openMoreScreen(page, 'Follows');
+  const row = getButton(page, /^Red Fox/);
+  const { y = 0, height = 0 } = (await row.boundingBox()) ?? {};
+
+  await page.mouse.move(300, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(100, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  await getButton(page, 'Delete Red Fox').click();
+
+  await expect(page.getByText('You’re not following anything')).toBeVisible();
+  await expect.poll(() => standIns.getRequests('deleteFollow')).toHaveLength(1);
+});
