@@ -39,10 +39,10 @@ async function readFollows(db: SqlExecutor): Promise<ArchiveData['follows']> {
 
 async function readJobs(db: SqlExecutor): Promise<ArchiveData['jobs']> {
   const jobs: ArchiveData['jobs'] = [];
-  for (const { id } of (await listJobSummaries(db)).reverse()) {
+  for (const { id, isRead } of (await listJobSummaries(db)).reverse()) {
     const job = await findJob(db, id);
     if (job !== undefined) {
-      const { position, entryId, createdAt, response, isRead } = job;
+      const { position, entryId, createdAt, response } = job;
       const photos = job.photos.map(toPhotoCrop);
       jobs.push({ id, photos, position, entryId, createdAt, response, isRead });
     }
