@@ -50,16 +50,25 @@ export function replaceMembers(archive: Uint8Array, changes: Record<string, stri
   return zipSync(members);
 }
 
+function parseJsonColumns(row: object): object {
+  return Object.fromEntries(
+    Object.entries(row).map(([column, value]) => [
+      column,
+      column.endsWith('_json') ? JSON.parse(value) : value,
+    ]),
+  );
+}
+
 /** Returns the rows of every table except `excludedTables`, and the photo files. */
 export async function readDeviceState(excludedTables: string[] = []) {
-  const rowsByTable: Record<string, string[]> = {};
+  const rowsByTable: Record<string, object[]> = {};
   await readDatabase(async (db) => {
     const tables = await db.query<{ name: string }>(
       "SELECT name FROM sqlite_master WHERE type = 'table'",
     );
     for (const { name } of tables.filter((table) => !excludedTables.includes(table.name))) {
-      const rows = await db.query(`SELECT * FROM ${name}`);
-      rowsByTable[name] = rows.map((row) => JSON.stringify(row)).sort();
+      const rows = await db.query<object>(`SELECT * FROM ${name} ORDER BY 1`);
+      rowsByTable[name] = rows.map(parseJsonColumns);
     }
   });
   const contentByFileName: Record<string, string> = {};
