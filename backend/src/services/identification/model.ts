@@ -29,6 +29,8 @@ export interface Scorer {
 export interface Model {
   name: string;
   calibration: Calibration;
+  /** The values of a profile that has not been calibrated. */
+  defaultCalibration: Calibration;
   imageGraphPath: string;
   imageInput: ImageInput;
   /** The number of values that the image graph must output. */

@@ -41,9 +41,9 @@ const classRowSchema = z
   }));
 
 /** A run of consecutive classes that mean the same taxon. */
-export type ClassRow = z.infer<typeof classRowSchema>;
+type ClassRow = z.infer<typeof classRowSchema>;
 
-export interface ResolvedClass {
+export interface ResolvedClass extends Pick<ClassRow, 'firstIndex' | 'lastIndex'> {
   /** The nearest listed taxon and its ancestors. Empty for a class that is no animal. */
   lineage: TaxonNode[];
   /** False if the class means an unlisted member of `lineage[0]`. */
@@ -100,9 +100,11 @@ export async function resolveClasses(
   const findNode = ({ name, rank }: { name: string; rank: Rank }) =>
     nodesByName.get(name)?.find(({ row }) => row.rank === rank);
 
-  return rows.map(({ lineage, typicalNames }) => {
+  return rows.map(({ firstIndex, lastIndex, lineage, typicalNames }) => {
     const nodes = lineage.length === 0 ? [] : [...lineage, KINGDOM].map(findNode);
     return {
+      firstIndex,
+      lastIndex,
       lineage: getLineage(nodes.find((node) => node !== undefined)),
       isListed: nodes[0] !== undefined,
       typicalMembers: typicalNames.flatMap((name, position) => {

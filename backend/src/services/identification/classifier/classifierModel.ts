@@ -4,13 +4,12 @@ import {
   classifierCalibrationSchema,
   computeClassifierDistribution,
 } from './classifierDistribution';
-import { type ClassRow, readClassTable, resolveClasses } from './classTable';
+import { readClassTable, resolveClasses } from './classTable';
 import type { Queryable } from '../../../db/pool';
 import { computeCommonness } from '../commonness';
 import { imageInputSchema } from '../inference/imageInput';
 import type { Model, Scorer } from '../model';
 import { commonProfileFields, modelFileSchema, verifyModelFile } from '../modelFile';
-import { computeLogSumExp } from '../softmax';
 import type { Taxonomy } from '../taxonomy';
 
 /** Keeps the logarithm of a zero probability finite. */
@@ -26,13 +25,6 @@ export const classifierProfileSchema = z.strictObject({
   calibration: classifierCalibrationSchema.prefault({}),
 });
 type ClassifierProfile = z.infer<typeof classifierProfileSchema>;
-
-/** Merges the logits of the classes of each row, such as all dog breeds, into one. */
-function mergeLogits(rows: readonly ClassRow[], logits: Float32Array): Float32Array {
-  return Float32Array.from(rows, (row) =>
-    computeLogSumExp(logits.subarray(row.firstIndex, row.lastIndex + 1)),
-  );
-}
 
 export async function loadClassifierModel(
   modelDirectory: string,
@@ -52,7 +44,7 @@ export async function loadClassifierModel(
       getLabelProgress: () => ({ ready: rows.length, total: rows.length }),
       requiredLabelCount: rows.length,
       loadMoreLabels: () => Promise.resolve(),
-      getLabelScores: (graphOutput) => Promise.resolve(mergeLogits(rows, toLogits(graphOutput))),
+      getLabelScores: (graphOutput) => Promise.resolve(toLogits(graphOutput)),
       applyCalibration: (values) => {
         const calibration = classifierCalibrationSchema.parse(values);
         return (logits) => computeClassifierDistribution(labels, calibration, logits);
@@ -63,6 +55,7 @@ export async function loadClassifierModel(
   return {
     name: profile.name,
     calibration: profile.calibration,
+    defaultCalibration: classifierCalibrationSchema.parse({}),
     imageGraphPath,
     imageInput: profile.input,
     imageOutputLength: (rows.at(-1)?.lastIndex ?? -1) + 1,

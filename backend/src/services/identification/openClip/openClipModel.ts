@@ -80,6 +80,7 @@ export async function loadOpenClipModel(
   return {
     name: profile.name,
     calibration: profile.calibration,
+    defaultCalibration: openClipCalibrationSchema.parse({}),
     imageGraphPath,
     imageInput: getImageInput(config),
     imageOutputLength: config.model_cfg.embed_dim,
