@@ -13,5 +13,5 @@ export async function openDownload(url: string, signal?: AbortSignal): Promise<R
     await response.body?.cancel();
     throw new ImportError(`the server responded with status ${response.status}`);
   }
-  return Readable.fromWeb(response.body);
+  return Readable.from(response.body, { objectMode: false });
 }
