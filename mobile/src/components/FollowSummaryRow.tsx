@@ -21,7 +21,6 @@ export function FollowSummaryRow({ follow }: { follow: FollowSummary }) {
       caption={captionLines.join('\n')}
       trailing={
         <>
-          {follow.syncState === 'pending' && <Icon name="cloud-offline-outline" color="caption" />}
           {follow.syncState === 'rejected' && <Icon name="alert-circle-outline" color="danger" />}
           <UnreadCount count={follow.unreadCount} />
           <Icon name="chevron-forward" size={18} color="caption" />

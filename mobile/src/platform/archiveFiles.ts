@@ -31,8 +31,11 @@ function readFileRange(file: File, offset: number, length: number): Uint8Array<A
   }
 }
 
-/** Resolves to undefined if the user cancels. `deleteArchiveFiles` deletes the working copy. */
-export async function pickArchive(): Promise<PickedArchive | undefined> {
+/**
+ * Resolves to undefined if the user cancels. `deleteArchiveFiles` deletes the working copy. The
+ * system picker is modal, so `_signal` cannot abort while it is open.
+ */
+export async function pickArchive(_signal: AbortSignal): Promise<PickedArchive | undefined> {
   // No MIME type filter: mail and storage apps label ZIP files inconsistently.
   const { result: pickedFile } = await File.pickFileAsync({ multipleFiles: false });
   if (pickedFile === null) {

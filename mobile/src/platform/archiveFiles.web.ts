@@ -24,7 +24,7 @@ export async function createExportFile(fileName: string): Promise<ExportFile> {
   };
 }
 
-export async function pickArchive(): Promise<PickedArchive | undefined> {
+export async function pickArchive(signal: AbortSignal): Promise<PickedArchive | undefined> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = '.zip,application/zip';
@@ -34,6 +34,7 @@ export async function pickArchive(): Promise<PickedArchive | undefined> {
   await new Promise((resolve) => {
     input.addEventListener('change', resolve);
     input.addEventListener('cancel', resolve);
+    signal.addEventListener('abort', resolve);
     input.click();
   });
   input.remove();

@@ -63,7 +63,7 @@ export function restoreFromExport(): Promise<void> {
   return runTransfer('restore', async (context) => {
     // Completes a deletion that still offers Undo, so that it cannot delete a restored photo later.
     dismissToast();
-    const file = await pickArchive();
+    const file = await pickArchive(context.signal);
     if (file === undefined) {
       return undefined;
     }

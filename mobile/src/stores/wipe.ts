@@ -5,7 +5,6 @@ import { deleteDatabase } from '~/db/database';
 import { deleteArchiveFiles } from '~/platform/archiveFiles';
 import { clearCaches } from '~/platform/caches';
 import { dismissAllNotifications } from '~/platform/notifications';
-import { deletePhotoFile, listPhotoFileNames } from '~/platform/photoFiles';
 import { createWipeMarker, deleteWipeMarker, listWipeMarkers } from '~/platform/wipeMarkers';
 
 import { getApiClients } from './apiClients';
@@ -15,7 +14,7 @@ import { answerConfirmation } from './dialog';
 import { enqueueFollowTask, logUnexpectedError } from './followSync';
 import { findSentInstallId } from './installId';
 import { useNetworkStore } from './network';
-import { withPhotoStoreLock } from './photos';
+import { sweepPhotoStore } from './photos';
 import { loadPreferences } from './preferences';
 import { startRetryLoop } from './retryLoop';
 import { useToastStore } from './toast';
@@ -23,8 +22,10 @@ import { resetTransfer } from './transfer';
 import { dismissRejections } from './tray';
 import { abortWorkInFlight } from './wipeSignal';
 
-/** Exists while the device is being wiped. Every other marker is an install ID to delete. */
-const DEVICE_MARKER = 'device';
+// Each of these markers exists until its phase of a wipe is complete. Every other marker is an old
+// install ID whose rows the backend must delete.
+const DATABASE_MARKER = 'database';
+const FILES_MARKER = 'files';
 
 /** `pending`: the device is wiped, and the backend has not yet confirmed its own deletion. */
 export const useWipeStore = create<{ status: 'idle' | 'pending' | 'done' }>(() => ({
@@ -35,6 +36,12 @@ async function listPendingInstallIds(): Promise<string[]> {
   return (await listWipeMarkers()).filter((name) => z.uuid().safeParse(name).success);
 }
 
+async function loadPendingStatus(): Promise<void> {
+  if ((await listPendingInstallIds()).length > 0) {
+    useWipeStore.setState({ status: 'pending' });
+  }
+}
+
 function clearTransientState(): void {
   // Drops the toast without running its Undo or expiry callback.
   useToastStore.setState({ toast: null });
@@ -43,33 +50,28 @@ function clearTransientState(): void {
   answerConfirmation(false);
 }
 
-async function deleteAllPhotoFiles(): Promise<void> {
-  for (const fileName of await listPhotoFileNames()) {
-    await deletePhotoFile(fileName);
-  }
-}
-
-/** Every step is idempotent, so an interrupted wipe runs again from the start. */
-async function wipeDevice(): Promise<void> {
-  // No request can use the install ID for the first time after it has been read here.
+async function wipeDatabase(): Promise<void> {
+  await createWipeMarker(FILES_MARKER);
+  await resetTransfer();
+  // Keeps a request from using the install ID for the first time after it has been read here.
   abortWorkInFlight();
   const sentInstallId = await findSentInstallId();
   if (sentInstallId !== undefined) {
     await createWipeMarker(sentInstallId);
   }
-  await resetTransfer();
   clearTransientState();
   // In the same tick as the deletion, so that work with the next signal sees only the new database.
   abortWorkInFlight();
   await deleteDatabase();
-  await loadPreferences();
-  publishChange(DATA_TOPICS);
+}
 
-  await withPhotoStoreLock(deleteAllPhotoFiles);
+/** Keeps the photos that the new database references, so it is safe to run at a later launch. */
+async function wipeFiles(): Promise<void> {
+  await sweepPhotoStore();
   await deleteArchiveFiles();
   await clearCaches();
   await dismissAllNotifications();
-  await deleteWipeMarker(DEVICE_MARKER);
+  await deleteWipeMarker(FILES_MARKER);
 }
 
 /** Asks the backend to delete the rows of each old install ID. */
@@ -81,8 +83,9 @@ export function sendPendingDeletions(): Promise<void> {
       await getApiClients().follow.deleteAllFollows({ installId, signal });
       await deleteWipeMarker(installId);
     }
-    if (installIds.length > 0 && (await listWipeMarkers()).length === 0) {
-      useWipeStore.setState({ status: 'done' });
+    if (installIds.length > 0 && !signal.aborted) {
+      const isComplete = (await listWipeMarkers()).length === 0;
+      useWipeStore.setState({ status: isComplete ? 'done' : 'idle' });
     }
   });
 }
@@ -96,21 +99,30 @@ async function sendPendingDeletionsIfOnline(): Promise<void> {
 /** Resolves once the device is wiped. `useWipeStore` tells when the backend has confirmed. */
 export async function deleteEverything(): Promise<void> {
   useWipeStore.setState({ status: 'idle' });
-  await createWipeMarker(DEVICE_MARKER);
-  await wipeDevice();
-  const isPending = (await listPendingInstallIds()).length > 0;
-  useWipeStore.setState({ status: isPending ? 'pending' : 'done' });
+  await createWipeMarker(DATABASE_MARKER);
+  // After a reported failure the user can save new data, which the next launch must not delete.
+  await wipeDatabase().finally(() => deleteWipeMarker(DATABASE_MARKER));
+  publishChange(DATA_TOPICS);
+  await loadPreferences();
+  await loadPendingStatus();
+  await wipeFiles();
+  if (useWipeStore.getState().status === 'idle') {
+    useWipeStore.setState({ status: 'done' });
+  }
   void sendPendingDeletionsIfOnline();
 }
 
 /** Finishes a wipe that was interrupted. Must complete before anything else reads the database. */
 export async function resumeWipe(): Promise<void> {
-  if ((await listWipeMarkers()).includes(DEVICE_MARKER)) {
-    await wipeDevice();
+  if ((await listWipeMarkers()).includes(DATABASE_MARKER)) {
+    await wipeDatabase();
+    await deleteWipeMarker(DATABASE_MARKER);
   }
-  if ((await listPendingInstallIds()).length > 0) {
-    useWipeStore.setState({ status: 'pending' });
+  if ((await listWipeMarkers()).includes(FILES_MARKER)) {
+    // A file that cannot be deleted must not keep the app from starting.
+    await wipeFiles().catch(logUnexpectedError);
   }
+  await loadPendingStatus();
 }
 
 export function clearWipeConfirmation(): void {

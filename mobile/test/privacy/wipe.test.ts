@@ -122,6 +122,18 @@ describe('on the device', () => {
   });
 });
 
+it('keeps data saved after a failed wipe when the next launch finishes it', async () => {
+  jest.mocked(dismissAllNotificationsAsync).mockRejectedValueOnce(new Error('Unavailable'));
+  await expect(deleteEverything()).rejects.toThrow('Unavailable');
+  await seedEntriesWithPhotos([{ taxon: RED_FOX, photoCount: 1 }]);
+  const expectedState = await readDeviceState();
+
+  await openStorage();
+
+  expect(await readDeviceState()).toEqual(expectedState);
+  expect(await listWipeMarkers()).toEqual([]);
+});
+
 describe('on the backend', () => {
   it('deletes the rows of the old install ID, then forgets that ID', async () => {
     await seedUserData();

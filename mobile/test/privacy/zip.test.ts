@@ -50,6 +50,19 @@ it('writes and lists more than 65,535 members', async () => {
   expect((await listZipMembers(toFile(archive))).length).toBe(memberCount);
 });
 
+it('reads the ZIP64 fields that Info-ZIP writes', async () => {
+  // Made with: printf fox > a.txt && zip -X -fz archive.zip a.txt
+  const base64 =
+    'UEsDBC0AAAAAANQpKF7m4KAP//////////8FABQAYS50eHQBABAAAwAAAAAAAAADAAAAAAAAAGZveFBLAQIeAy0AAAAA' +
+    'ANQpKF7m4KAPAwAAAP////8FAAwAAAAAAAEAAACkgQAAAABhLnR4dAEACAADAAAAAAAAAFBLBgYsAAAAAAAAAB4DLQAA' +
+    'AAAAAAAAAAEAAAAAAAAAAQAAAAAAAAA/AAAAAAAAADoAAAAAAAAAUEsGBwAAAAB5AAAAAAAAAAEAAABQSwUGAAAAAAEA' +
+    'AQA/AAAA/////wAA';
+
+  expect(await readAllMembers(new Uint8Array(Buffer.from(base64, 'base64')))).toEqual([
+    strToU8('fox'),
+  ]);
+});
+
 it('refuses to write a member that it could not read back', async () => {
   const content = new Uint8Array(MAX_MEMBER_BYTES + 1);
 

@@ -8,7 +8,7 @@ export const follows = {
   notificationBody_one: '{{count, number}} new record in an area you follow',
   notificationBody_other: '{{count, number}} new records in an area you follow',
   syncState: {
-    pending: 'Starts once Spoorbook can be reached',
+    pending: 'Waiting for a connection',
     rejected: 'Spoorbook can’t follow this one right now',
   },
   list: {

@@ -13,7 +13,7 @@ export const more = {
   settings: {
     permissions: 'Permissions',
     location: 'Use location',
-    locationCaption: 'Helps identification and records where you were, rounded to about 10 km',
+    locationCaption: 'For better results and your sightings’ places. Rounded to about 10 km',
     notifications: 'Notifications',
     notificationsCaption: 'When a species you follow has new records',
     notificationsBlocked: 'Notifications are blocked for Spoorbook.',

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,10 +8,13 @@ import { DatasetCredits } from '~/components/DatasetCredits';
 import { FollowSummaryRow } from '~/components/FollowSummaryRow';
 import { GeoMap } from '~/components/map/GeoMap';
 import { PressableRow } from '~/components/PressableRow';
+import { LoadingState } from '~/components/ui/LoadingState';
 import { Pill } from '~/components/ui/Pill';
 import { Text } from '~/components/ui/Text';
+import { useAsyncData } from '~/hooks/useAsyncData';
 import { countBatchRecords, getFollowArea, listBatchCredits, mergeBatchPoints } from '~/lib/follow';
 import { useRootNavigation } from '~/navigation/routes';
+import { refreshFollow } from '~/stores/followChecks';
 import type { FollowDetails } from '~/stores/follows';
 
 import { listRecordItems, RecordListItem } from './RecordListItem';
@@ -35,6 +38,7 @@ export function FollowRecordList({ follow, batches }: FollowDetails) {
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
   const { newBatches, earlierBatches } = useNewBatches(follow.id, batches);
+  const refresh = useAsyncData(useCallback(() => refreshFollow(follow.id), [follow.id]));
   const [showsEarlier, setShowsEarlier] = useState(false);
   const visibleBatches = showsEarlier ? earlierBatches : newBatches;
 
@@ -74,7 +78,7 @@ export function FollowRecordList({ follow, batches }: FollowDetails) {
 
   return (
     <>
-      <RefreshStatus followId={follow.id} />
+      <RefreshStatus refresh={refresh} />
       <FlashList
         data={visibleBatches.flatMap(listRecordItems)}
         keyExtractor={(item) => item.key}
@@ -83,7 +87,7 @@ export function FollowRecordList({ follow, batches }: FollowDetails) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={header}
-        ListEmptyComponent={NoNewRecords}
+        ListEmptyComponent={refresh.status === 'loading' ? LoadingState : NoNewRecords}
         ListFooterComponent={<DatasetCredits credits={listBatchCredits(visibleBatches)} />}
       />
     </>

@@ -1,6 +1,5 @@
 import { useCallback, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AsyncContent } from '~/components/AsyncContent';
 import { EmptyState } from '~/components/ui/EmptyState';
@@ -20,13 +19,11 @@ function StopFollowingButton({ followId }: { followId: string }) {
     await deleteFollow(followId);
   });
   return (
-    <View className="web:pr-3">
-      <IconButton
-        icon="trash-outline"
-        label={t('follows.records.stopFollowing')}
-        onPress={deletion.run}
-      />
-    </View>
+    <IconButton
+      icon="trash-outline"
+      label={t('follows.records.stopFollowing')}
+      onPress={deletion.run}
+    />
   );
 }
 

@@ -1,16 +1,14 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '~/components/ui/Banner';
-import { useAsyncData } from '~/hooks/useAsyncData';
-import { refreshFollow } from '~/stores/followChecks';
+import type { AsyncData } from '~/hooks/useAsyncData';
 import { subscribeToReconnect, useNetworkStore } from '~/stores/network';
 
-/** Downloads the Follow's newest records on mount, and shows a banner if that fails. */
-export function RefreshStatus({ followId }: { followId: string }) {
+/** Explains why the newest records could not be downloaded, and retries on reconnection. */
+export function RefreshStatus({ refresh: { status, retry } }: { refresh: AsyncData<void> }) {
   const { t } = useTranslation();
   const isOnline = useNetworkStore((state) => state.isOnline);
-  const { status, retry } = useAsyncData(useCallback(() => refreshFollow(followId), [followId]));
   useEffect(() => subscribeToReconnect(retry), [retry]);
 
   if (!isOnline) {

@@ -16,6 +16,7 @@ import { WipeStatus } from './WipeStatus';
 export function PrivacyScreen({ navigation, route }: ScreenProps<'Privacy'>) {
   const { t } = useTranslation();
   const [isWipeSheetOpen, setIsWipeSheetOpen] = useState(false);
+  const [wipeCount, setWipeCount] = useState(0);
   const restore = useAsyncAction(restoreFromExport);
   const wipe = useAsyncAction(async () => {
     // Only this route keeps its key, so every other screen is unmounted along with its state.
@@ -27,11 +28,13 @@ export function PrivacyScreen({ navigation, route }: ScreenProps<'Privacy'>) {
       ],
     });
     await deleteEverything().finally(() => setIsWipeSheetOpen(false));
+    setWipeCount((count) => count + 1);
   });
 
   return (
     <>
-      <ScrollScreen>
+      {/* A new key scrolls back to the status at the top. */}
+      <ScrollScreen key={wipeCount}>
         <WipeStatus />
         <ExportCard />
         <MenuRow
