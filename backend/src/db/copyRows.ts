@@ -6,6 +6,8 @@ import { from as copyFrom } from 'pg-copy-streams';
 export type CopyRow = readonly (string | number | bigint | boolean | null)[];
 type CopyBatches = AsyncIterable<readonly CopyRow[]> | Iterable<readonly CopyRow[]>;
 
+const BATCH_ROW_COUNT = 1000;
+
 const ESCAPE_SEQUENCES: Record<string, string> = {
   '\\': '\\\\',
   '\t': '\\t',
@@ -40,6 +42,12 @@ export async function copyRows(
   await pipeline(encodeBatches(batches), client.query(copyFrom(`COPY ${target} FROM STDIN`)));
 }
 
+function* splitIntoBatches(rows: readonly CopyRow[]): Generator<CopyRow[]> {
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
+    yield rows.slice(startIndex, startIndex + BATCH_ROW_COUNT);
+  }
+}
+
 /** Runs `sql` with `rows` in a temporary table named `staged`, defined by `columnDefinitions`. */
 export async function queryStagedRows(
   client: pg.ClientBase,
@@ -49,7 +57,7 @@ export async function queryStagedRows(
 ): Promise<void> {
   if (rows.length > 0) {
     await client.query(`CREATE TEMPORARY TABLE staged (${columnDefinitions})`);
-    await copyRows(client, 'staged', [rows]);
+    await copyRows(client, 'staged', splitIntoBatches(rows));
     await client.query(`ANALYZE staged; ${sql}; DROP TABLE staged`);
   }
 }

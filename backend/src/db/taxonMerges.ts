@@ -30,11 +30,13 @@ export async function mergeTaxa(
   if (survivorKeyByAbsorbedKey.size === 0) {
     return;
   }
+  const absorbedKeys = [...survivorKeyByAbsorbedKey.keys()];
+  // Stops a concurrent request from adding a follow to a taxon after its follows have moved.
+  await db.query('SELECT FROM taxa WHERE taxon_key = ANY($1) FOR UPDATE', [absorbedKeys]);
   for (const [absorbedKey, survivorKey] of survivorKeyByAbsorbedKey) {
     await moveNamesAndFacts(db, absorbedKey, survivorKey);
     await moveRecordsAndFollows(db, absorbedKey, survivorKey);
   }
-  const absorbedKeys = [...survivorKeyByAbsorbedKey.keys()];
   for (const tableName of ['taxon_search_names', 'facts', 'taxa']) {
     await db.query(`DELETE FROM ${tableName} WHERE taxon_key = ANY($1)`, [absorbedKeys]);
   }
