@@ -24,8 +24,11 @@ export function DeletableRow({ itemName, onPress, onDelete, children }: Deletabl
   const startDrag = () => {
     isDraggingRef.current = true;
   };
+  // A fully dragged row settles before that onPress fires, so the flag is cleared in a later task.
   const endDrag = () => {
-    isDraggingRef.current = false;
+    setTimeout(() => {
+      isDraggingRef.current = false;
+    });
   };
   const handlePress = () => {
     if (isDraggingRef.current) {
