@@ -1,1 +1,39 @@
-export const ask = {} as const;
+export const ask = {
+  title: 'Ask: {{name}}',
+  intro: {
+    title: 'What would you like to know?',
+    hint: 'Answers use only published facts, and name their sources.',
+  },
+  noFacts: {
+    title: 'No sourced facts yet',
+    hint: 'Answers use only published facts, and Spoorbook has none for {{name}}. Try another species.',
+  },
+  inputLabel: 'Your question',
+  placeholder: 'Ask a question',
+  counter: '{{length}}/{{maxLength}}',
+  counterOverLimit: '{{length}}/{{maxLength}} · Shorten your question to send it',
+  send: 'Send',
+  waiting: 'Checking the facts…',
+  failed: 'Could not answer, try again',
+  editQuestion: 'Edit question',
+  quoted: 'Quoted from the sources',
+  written: 'Written by AI from the sources',
+  clear: {
+    label: 'Clear chat',
+    title: 'Clear this chat?',
+    message: 'Your questions about {{name}} and their answers will be deleted from this device.',
+  },
+  suggestions: {
+    diet: 'What does it eat?',
+    length: 'How long is its body?',
+    weight: 'How much does it weigh?',
+    lifespan: 'How long can it live?',
+    status: 'Is it endangered?',
+    habitat: 'What is its habitat?',
+    range: 'Where in the world is it found?',
+    activity: 'When is it active?',
+    migration: 'Does it migrate?',
+    breeding: 'How does it breed?',
+    wingLength: 'How long is its wing?',
+  },
+} as const;
