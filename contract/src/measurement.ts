@@ -1,4 +1,4 @@
-import type { FactUnit } from './fact';
+import type { Fact, FactUnit } from './fact';
 
 interface DisplayUnit {
   /** Size of this unit in the stored unit. */
@@ -36,4 +36,8 @@ export function formatMeasurement(value: number, unit: FactUnit): string {
     displayUnits.findLast(({ factor }) => roundToThreeDigits(value) >= factor) ?? displayUnits[0];
   const amount = roundToThreeDigits(value / displayUnit.factor);
   return `${amount} ${amount === 1 ? displayUnit.singular : displayUnit.plural}`;
+}
+
+export function formatFactValue({ value, unit }: Fact): string {
+  return unit === null ? value : formatMeasurement(Number(value), unit);
 }
