@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { type NumberRange, parseNumberInRange } from '~/lib/numberInput';
@@ -10,6 +11,7 @@ import { usePalette } from './ui/usePalette';
 
 /** Native sliders report single-precision values, such as 4.099999904632568. */
 const SLIDER_PRECISION = 6;
+const FIELD_WIDTH_PIXELS = 72;
 
 interface SliderFieldProps {
   label: string;
@@ -25,7 +27,13 @@ interface SliderFieldProps {
 export function SliderField({ label, range, step, text, onChangeText }: SliderFieldProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const value = parseNumberInRange(text, range);
+  // The slider stays at the last valid value while the user is typing another.
+  const [sliderValue, setSliderValue] = useState(value ?? range.min);
+  if (value !== undefined && value !== sliderValue) {
+    setSliderValue(value);
+  }
 
   return (
     <View>
@@ -37,11 +45,11 @@ export function SliderField({ label, range, step, text, onChangeText }: SliderFi
             accessibilityLabel={label}
             aria-valuemin={range.min}
             aria-valuemax={range.max}
-            aria-valuenow={value ?? range.min}
+            aria-valuenow={sliderValue}
             minimumValue={range.min}
             maximumValue={range.max}
             step={step}
-            value={value ?? range.min}
+            value={sliderValue}
             onValueChange={(newValue) =>
               onChangeText(String(Number(newValue.toPrecision(SLIDER_PRECISION))))
             }
@@ -59,10 +67,10 @@ export function SliderField({ label, range, step, text, onChangeText }: SliderFi
           returnKeyType="done"
           selectTextOnFocus
           className={twJoin(
-            'min-h-11 w-20 rounded-lg border bg-surface px-2 text-[16px] text-main',
+            'min-h-11 rounded-lg border bg-surface px-2 text-[16px] text-main',
             value === undefined ? 'border-danger' : 'border-outline',
           )}
-          style={{ textAlign: 'center' }}
+          style={{ width: FIELD_WIDTH_PIXELS * fontScale, textAlign: 'center' }}
         />
       </View>
       {value === undefined && (

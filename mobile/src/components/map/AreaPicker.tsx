@@ -93,7 +93,7 @@ export function AreaPicker({ initialArea, onChange }: AreaPickerProps) {
         onPress={(position) =>
           showArea(updateInputs(toCentreInputs(position)), ZOOM_LEVELS_PER_TAP)
         }
-        className="h-[260px]"
+        className="h-[42vh]"
       >
         <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
           <Icon name="add-outline" size={28} color="main" />

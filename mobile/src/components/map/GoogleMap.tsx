@@ -17,6 +17,7 @@ import { getEdgeLabels } from '~/lib/map/edgeLabels';
 import { getRecordDots } from '~/lib/map/recordDots';
 
 import {
+  addOverscan,
   AREA_FILL_OPACITY,
   CAMERA_ANIMATION_MS,
   DOT_FILL_OPACITY,
@@ -53,6 +54,7 @@ function addOpacity(color: string, opacity: number): string {
 export function GoogleMap({
   ref,
   features: { points = [], circle, corners = [], lines = [] },
+  size,
   camera,
   onGestureEnd,
   onPress,
@@ -126,7 +128,7 @@ export function GoogleMap({
           strokeWidth={STROKE_WIDTH}
         />
       ))}
-      {getRecordDots(points, camera.zoom).map(({ position, radiusPixels }) => (
+      {getRecordDots(points, camera, addOverscan(size)).map(({ position, radiusPixels }) => (
         <Circle
           key={`${position.lat},${position.lon}`}
           center={toLatLng(position)}

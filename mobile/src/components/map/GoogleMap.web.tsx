@@ -20,6 +20,7 @@ import { getRecordDots } from '~/lib/map/recordDots';
 import { getGoogleMapsKey } from '~/platform/googleMaps.web';
 
 import {
+  addOverscan,
   AREA_FILL_OPACITY,
   CORNER_RADIUS_PIXELS,
   DOT_FILL_OPACITY,
@@ -43,6 +44,7 @@ function fromLatLng({ lat, lng }: google.maps.LatLngLiteral): Position {
 function GoogleMapContent({
   ref,
   features: { points = [], circle, corners = [], lines = [] },
+  size,
   camera,
   onGestureEnd,
   onPress,
@@ -105,7 +107,7 @@ function GoogleMapContent({
           strokeWeight={STROKE_WIDTH}
         />
       ))}
-      {getRecordDots(points, camera.zoom).map(({ position, radiusPixels }) => (
+      {getRecordDots(points, camera, addOverscan(size)).map(({ position, radiusPixels }) => (
         <Circle
           key={`${position.lat},${position.lon}`}
           center={toLatLng(position)}

@@ -2,13 +2,7 @@ import type { Position, RecordPoint } from '@spoorbook/contract';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { getAreaOutline } from '~/lib/area';
-import {
-  type Camera,
-  isOffsetVisible,
-  type MapSize,
-  toOffset,
-  toPathOffsets,
-} from '~/lib/map/camera';
+import { type Camera, type MapSize, toOffset, toPathOffsets } from '~/lib/map/camera';
 import { getEdgeLabels } from '~/lib/map/edgeLabels';
 import { getRecordDots } from '~/lib/map/recordDots';
 
@@ -34,10 +28,9 @@ function createLinePath(positions: Position[], camera: Camera): string {
 
 /** Returns one path for all dots, which is far cheaper on a phone than an element for each. */
 function createDotsPath(points: RecordPoint[], camera: Camera, layerSize: MapSize): string {
-  return getRecordDots(points, camera.zoom)
-    .map(({ position, radiusPixels }) => ({ ...toOffset(position, camera), radiusPixels }))
-    .filter((offset) => isOffsetVisible(offset, layerSize))
-    .map(({ x, y, radiusPixels }) => {
+  return getRecordDots(points, camera, layerSize)
+    .map(({ position, radiusPixels }) => {
+      const { x, y } = toOffset(position, camera);
       const diameter = (2 * radiusPixels).toFixed(1);
       // SVG scales an arc's radius up until it spans the end points.
       return `M${(x - radiusPixels).toFixed(1)},${y.toFixed(1)}a1,1 0 0 0 ${diameter},0a1,1 0 0 0 -${diameter},0Z`;

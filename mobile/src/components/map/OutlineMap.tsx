@@ -12,14 +12,16 @@ import { Svg } from 'react-native-svg';
 
 import { type Camera, type MapSize, toOffset } from '~/lib/map/camera';
 
-import { CAMERA_ANIMATION_MS, type MapRendererProps } from './mapRenderer';
+import {
+  addOverscan,
+  CAMERA_ANIMATION_MS,
+  type MapRendererProps,
+  OVERSCAN_PIXELS,
+} from './mapRenderer';
 import { MAX_COASTLINE_ZOOM, OutlineBasemap } from './OutlineBasemap';
 import { OutlineFeatures } from './OutlineFeatures';
 import { useOutlineGestures } from './useOutlineGestures';
 import { usePalette } from '../ui/usePalette';
-
-/** Drawn beyond each edge, so that a pan has something to uncover before the next redraw. */
-const OVERSCAN_PIXELS = 140;
 
 interface MapLayerProps {
   drawnCamera: Camera;
@@ -72,10 +74,7 @@ export function OutlineMap({
   const zoomLag = useSharedValue(0);
   const [drawnCamera, setDrawnCamera] = useState(camera);
   const [draggedCorner, setDraggedCorner] = useState<{ index: number; position: Position }>();
-  const layerSize = useMemo(
-    () => ({ width: size.width + 2 * OVERSCAN_PIXELS, height: size.height + 2 * OVERSCAN_PIXELS }),
-    [size],
-  );
+  const layerSize = useMemo(() => addOverscan(size), [size]);
   const { corners = [] } = features;
 
   useImperativeHandle(ref, () => ({

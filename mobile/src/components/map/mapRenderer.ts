@@ -37,3 +37,9 @@ export const AREA_FILL_OPACITY = 0.15;
 export const DOT_FILL_OPACITY = 0.7;
 export const STROKE_WIDTH = 2;
 export const CORNER_RADIUS_PIXELS = 8;
+/** Drawn beyond each edge, so that a pan has something to uncover before the next redraw. */
+export const OVERSCAN_PIXELS = 140;
+
+export function addOverscan({ width, height }: MapSize): MapSize {
+  return { width: width + 2 * OVERSCAN_PIXELS, height: height + 2 * OVERSCAN_PIXELS };
+}

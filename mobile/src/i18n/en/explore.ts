@@ -8,7 +8,7 @@ export const explore = {
   noArea: 'No area yet',
   areaSummary: '{{position}} · {{radiusKm}} km',
   start: {
-    title: 'What’s about this month?',
+    title: 'What could you see this month?',
     hint: 'Pick a place on the map to see which animals people have recorded there.',
   },
   groupFilter: 'Animal group',

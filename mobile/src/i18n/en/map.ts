@@ -18,6 +18,7 @@ export const map = {
   credits: {
     title: 'Records from',
     line: '{{source}} · {{licence}}',
+    separator: ' · ',
     showAll: 'Show all {{count}} sources',
   },
 } as const;

@@ -1,7 +1,7 @@
 export const simulator = {
   banner: 'Simulation only. Your route stays on this device.',
   mapLabel: 'Map of the survey area',
-  drawingHint: 'Tap to zoom in on your site, then tap to add its corners.',
+  drawingHint: 'Zoom in on your site, then tap to add its corners.',
   editingHint: 'Hold a corner and drag it to change the shape.',
   addCorners: 'Add corners',
   cornerLimit: 'An area can have up to {{count}} corners.',

@@ -24,7 +24,7 @@ export const species = {
     lifespan: 'Lifespan',
     missing: 'Not in our sources',
     empty: 'Our sources publish no size, weight or lifespan for this species.',
-    maxLifespanNote: 'A record, often set in captivity. Most live far less long.',
+    maxLifespanNote: 'Not typical, and often set in captivity.',
     wingLengthNote: 'The folded wing from wrist to tip, not the wingspan.',
   },
   lifeHistory: {
@@ -60,8 +60,7 @@ export const species = {
     filteredTotal_other: '{{matchCount, number}} of {{count, number}} records',
     monthCount_one: '{{month}}: {{count, number}} record',
     monthCount_other: '{{month}}: {{count, number}} records',
-    coarsened:
-      'There are too many places to show singly, so records are grouped into squares about {{kilometres}} km across.',
+    coarsened: 'To fit them all, records are grouped about every {{kilometres}} km.',
     fromYear: 'From year',
     toYear: 'To year',
     singleYear: 'Every dated record is from {{year}}.',

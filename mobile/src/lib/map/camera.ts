@@ -24,7 +24,9 @@ const WORLD_SIZE_AT_ZOOM_0 = 256;
 const EQUATOR_LENGTH_METRES = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const WORLD_CENTRE: Position = { lat: 20, lon: 10 };
-const FIT_PADDING_PIXELS = 56;
+/** Keeps fitted features clear of the buttons at the sides of a map. */
+const HORIZONTAL_FIT_FRACTION = 0.6;
+const VERTICAL_FIT_FRACTION = 0.7;
 
 /** Wraps `lon` into [-180, 180). */
 export function wrapLongitude(lon: number): number {
@@ -126,20 +128,19 @@ function getLongitudeArc(longitudes: number[]): { west: number; span: number } {
 
 /** Returns the closest camera, up to `maxZoom`, that shows `positions`. With none, the world. */
 export function fitCamera(positions: Position[], size: MapSize, maxZoom = MAX_ZOOM): Camera {
+  const worldCamera = { centre: WORLD_CENTRE, zoom: getMinZoom(size) };
   if (positions.length === 0) {
-    return { centre: WORLD_CENTRE, zoom: getMinZoom(size) };
+    return worldCamera;
   }
   const { west, span } = getLongitudeArc(positions.map(({ lon }) => lon));
   const ordinates = positions.map(({ lat }) => toMercatorY(clampLatitude(lat)));
   const south = Math.min(...ordinates);
   const north = Math.max(...ordinates);
-  const padding = Math.min(FIT_PADDING_PIXELS, size.width / 8, size.height / 8);
   const scale = Math.min(
-    (size.width - 2 * padding) / Math.abs(span),
-    (size.height - 2 * padding) / (north - south),
+    (size.width * HORIZONTAL_FIT_FRACTION) / Math.abs(span),
+    (size.height * VERTICAL_FIT_FRACTION) / (north - south),
   );
-  return {
-    centre: { lat: fromMercatorY((south + north) / 2), lon: wrapLongitude(west + span / 2) },
-    zoom: clampZoom(Math.min(Math.log2(scale / getPixelsPerDegree(0)), maxZoom), size),
-  };
+  const zoom = Math.min(Math.log2(scale / getPixelsPerDegree(0)), maxZoom);
+  const centre = { lat: fromMercatorY((south + north) / 2), lon: wrapLongitude(west + span / 2) };
+  return zoom > worldCamera.zoom ? { centre, zoom } : worldCamera;
 }

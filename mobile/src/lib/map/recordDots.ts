@@ -1,21 +1,21 @@
 import type { Position, RecordPoint } from '@spoorbook/contract';
 
-import { toOffset } from './camera';
+import { type Camera, isOffsetVisible, type MapSize, toOffset } from './camera';
 
 const CLUSTER_SIZE_PIXELS = 7;
 const MIN_RADIUS_PIXELS = 3;
 const MAX_RADIUS_PIXELS = 9;
 
-export interface RecordDot {
+interface RecordDot {
   position: Position;
   count: number;
   radiusPixels: number;
 }
 
-/** Merges the points that would overlap at `zoom`. A dot stands at its largest point. */
-export function getRecordDots(points: RecordPoint[], zoom: number): RecordDot[] {
+/** Returns the dots in view. Points that would overlap share a dot, at the largest of them. */
+export function getRecordDots(points: RecordPoint[], camera: Camera, size: MapSize): RecordDot[] {
   // A fixed origin and whole zoom levels keep the clusters stable while the map moves.
-  const clusterCamera = { centre: { lat: 0, lon: 0 }, zoom: Math.round(zoom) };
+  const clusterCamera = { centre: { lat: 0, lon: 0 }, zoom: Math.round(camera.zoom) };
   const clusters = new Map<string, RecordPoint>();
   for (const point of [...points].sort((first, second) => second.count - first.count)) {
     const { x, y } = toOffset(point, clusterCamera);
@@ -23,9 +23,11 @@ export function getRecordDots(points: RecordPoint[], zoom: number): RecordDot[] 
     const cluster = clusters.get(key);
     clusters.set(key, cluster ? { ...cluster, count: cluster.count + point.count } : point);
   }
-  return [...clusters.values()].map(({ count, ...position }) => ({
-    position,
-    count,
-    radiusPixels: Math.min(MIN_RADIUS_PIXELS + 1.5 * Math.log10(count), MAX_RADIUS_PIXELS),
-  }));
+  return [...clusters.values()]
+    .filter((cluster) => isOffsetVisible(toOffset(cluster, camera), size))
+    .map(({ count, ...position }) => ({
+      position,
+      count,
+      radiusPixels: Math.min(MIN_RADIUS_PIXELS + 1.5 * Math.log10(count), MAX_RADIUS_PIXELS),
+    }));
 }

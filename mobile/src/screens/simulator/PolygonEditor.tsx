@@ -1,7 +1,7 @@
 import type { Position } from '@spoorbook/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { GeoMap, type GeoMapHandle } from '~/components/map/GeoMap';
 import { IconButton } from '~/components/ui/IconButton';
@@ -12,7 +12,6 @@ import { createSquare, MAX_CORNER_COUNT, MIN_CORNER_COUNT } from '~/lib/survey/s
 import { showToast } from '~/stores/toast';
 
 const SQUARE_SIDES_METRES = [1000, 500, 250];
-const MAP_HEIGHT_FRACTION = 0.45;
 /** Shows about 2 km across. */
 const SURVEY_ZOOM = 14;
 /** Further out the map spans more than a survey can, so a tap zooms in and adds no corner. */
@@ -29,7 +28,6 @@ interface PolygonEditorProps {
 export function PolygonEditor({ initialCentre, corners, lines, onChange }: PolygonEditorProps) {
   const { t } = useTranslation();
   const mapRef = useRef<GeoMapHandle>(null);
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const [undoStack, setUndoStack] = useState<Position[][]>([]);
   const [isFinished, setIsFinished] = useState(false);
   const isAddingCorners = !isFinished || corners.length < MIN_CORNER_COUNT;
@@ -67,55 +65,51 @@ export function PolygonEditor({ initialCentre, corners, lines, onChange }: Polyg
 
   return (
     <View className="bg-surface">
-      <View style={{ height: mapHeight }}>
-        <GeoMap
-          ref={mapRef}
-          label={t('simulator.mapLabel')}
-          initialCamera={initialCentre && { centre: initialCentre, zoom: SURVEY_ZOOM }}
-          corners={corners}
-          lines={lines}
-          onPress={isAddingCorners ? handleMapPress : undefined}
-          onCornerMove={(movedIndex, position) =>
-            replaceCorners(
-              corners.map((corner, index) => (index === movedIndex ? position : corner)),
-            )
-          }
-          className="flex-1"
-        >
-          <View className="absolute left-2 top-5 rounded-full bg-surface shadow-md">
+      <GeoMap
+        ref={mapRef}
+        label={t('simulator.mapLabel')}
+        initialCamera={initialCentre && { centre: initialCentre, zoom: SURVEY_ZOOM }}
+        corners={corners}
+        lines={lines}
+        onPress={isAddingCorners ? handleMapPress : undefined}
+        onCornerMove={(movedIndex, position) =>
+          replaceCorners(corners.map((corner, index) => (index === movedIndex ? position : corner)))
+        }
+        className="h-[45vh] min-h-[240px]"
+      >
+        <View className="absolute left-2 top-5 rounded-full bg-surface shadow-md">
+          <IconButton
+            variant="plain"
+            icon="arrow-undo-outline"
+            label={t('common.actions.undo')}
+            isDisabled={undoStack.length === 0}
+            onPress={undoChange}
+          />
+          <IconButton
+            variant="plain"
+            icon="trash-outline"
+            label={t('common.actions.clear')}
+            isDisabled={corners.length === 0}
+            onPress={() => replaceCorners([])}
+          />
+          {isAddingCorners ? (
             <IconButton
               variant="plain"
-              icon="arrow-undo-outline"
-              label={t('common.actions.undo')}
-              isDisabled={undoStack.length === 0}
-              onPress={undoChange}
+              icon="checkmark"
+              label={t('common.actions.done')}
+              isDisabled={corners.length < MIN_CORNER_COUNT}
+              onPress={() => finishPolygon(corners)}
             />
+          ) : (
             <IconButton
               variant="plain"
-              icon="trash-outline"
-              label={t('common.actions.clear')}
-              isDisabled={corners.length === 0}
-              onPress={() => replaceCorners([])}
+              icon="pencil-outline"
+              label={t('simulator.addCorners')}
+              onPress={() => setIsFinished(false)}
             />
-            {isAddingCorners ? (
-              <IconButton
-                variant="plain"
-                icon="checkmark"
-                label={t('common.actions.done')}
-                isDisabled={corners.length < MIN_CORNER_COUNT}
-                onPress={() => finishPolygon(corners)}
-              />
-            ) : (
-              <IconButton
-                variant="plain"
-                icon="pencil-outline"
-                label={t('simulator.addCorners')}
-                onPress={() => setIsFinished(false)}
-              />
-            )}
-          </View>
-        </GeoMap>
-      </View>
+          )}
+        </View>
+      </GeoMap>
       <Text variant="caption" className="border-t border-outline px-4 pt-2">
         {t(isAddingCorners ? 'simulator.drawingHint' : 'simulator.editingHint')}
       </Text>

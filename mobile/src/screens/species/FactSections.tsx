@@ -22,6 +22,7 @@ function StatusSection({ taxon, facts }: TaxonResponse) {
       ) : (
         <SectionRow>
           <StatusTag category={taxon.conservationCategory} />
+          {statusFact && <Text>{statusFact.value}</Text>}
           {statusFact ? (
             <SourceCredit credit={statusFact} />
           ) : (

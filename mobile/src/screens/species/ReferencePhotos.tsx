@@ -1,5 +1,5 @@
 import type { Fact, TaxonResponse } from '@spoorbook/contract';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
@@ -18,8 +18,11 @@ const GUTTER_PIXELS = 16;
 const GAP_PIXELS = 8;
 /** Leaves the edge of the next photo visible, to show that the row scrolls. */
 const NEXT_PHOTO_PREVIEW_PIXELS = 24;
+const PLACEHOLDER_ASPECT_RATIO = 3 / 2;
+/** A portrait photo at full width would fill the screen. */
+const MIN_ASPECT_RATIO = 1;
 
-function ReferenceImage({ photo }: { photo: Fact }) {
+function ReferenceImage({ photo, onLoad }: { photo: Fact } & Pick<ImageProps, 'onLoad'>) {
   const { t } = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => subscribeToReconnect(() => setHasFailed(false)), []);
@@ -37,9 +40,34 @@ function ReferenceImage({ photo }: { photo: Fact }) {
       accessibilityLabel=""
       // A crop could remove the very features that identify the animal.
       contentFit="contain"
+      onLoad={onLoad}
       onError={() => setHasFailed(true)}
       style={StyleSheet.absoluteFill}
     />
+  );
+}
+
+interface PhotoButtonProps {
+  photo: Fact;
+  label: string;
+  onPress: () => void;
+}
+
+function PhotoButton({ photo, label, onPress }: PhotoButtonProps) {
+  const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="overflow-hidden rounded-2xl bg-inset active:opacity-80"
+      style={{ aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }}
+    >
+      <ReferenceImage
+        photo={photo}
+        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      />
+    </Pressable>
   );
 }
 
@@ -68,17 +96,11 @@ export function ReferencePhotos({ taxon, facts }: TaxonResponse) {
           contentContainerStyle={{ gap: GAP_PIXELS, paddingHorizontal: GUTTER_PIXELS }}
           renderItem={({ item: photo, index }) => (
             <View className="gap-1" style={{ width: rowWidth - marginPixels }}>
-              <Pressable
-                role="button"
-                aria-label={t('species.photos.open', {
-                  number: index + 1,
-                  name: getDisplayName(taxon),
-                })}
+              <PhotoButton
+                photo={photo}
+                label={t('species.photos.open', { number: index + 1, name: getDisplayName(taxon) })}
                 onPress={() => setOpenIndex(index)}
-                className="aspect-[4/3] overflow-hidden rounded-2xl bg-inset active:opacity-80"
-              >
-                <ReferenceImage photo={photo} />
-              </Pressable>
+              />
               <SourceCredit credit={photo} />
             </View>
           )}

@@ -37,19 +37,18 @@ function TaxonPage({
   );
 
   const actions = (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       <Button
-        icon="chatbubble-ellipses-outline"
         label={t('common.screens.Ask')}
         onPress={() => navigation.navigate('Ask', { taxonId: taxon.id })}
-        className="grow"
+        className="flex-[2] px-2"
       />
       <Button
         variant="secondary"
-        icon="notifications-outline"
+
         label={t('common.screens.FollowCreate')}
         onPress={() => navigation.navigate('FollowCreate', { taxonId: taxon.id })}
-        className="max-w-full grow"
+        className="flex-[3] px-2"
       />
     </View>
   );
