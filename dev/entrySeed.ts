@@ -8,6 +8,8 @@ export interface EntrySeed extends Partial<
 > {
   taxon: Taxon;
   photoCount?: number;
+  /** Replaces `photoCount`. Seeds that list the same id share that photo. */
+  photoIds?: string[];
 }
 
 export interface SeedImage {

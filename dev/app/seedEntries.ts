@@ -54,12 +54,12 @@ export function seedEntries(seeds: EntrySeed[], images: SeedImage[] = []): Promi
       await saveTaxon(db, taxon);
     }
     const entries = seeds.map(createEntry);
+    const storedPhotoIds = new Set<string>();
     let streak = await findStreak(db);
-    let photoIndex = 0;
     for (const entry of entries) {
-      for (const photoId of entry.photoIds) {
-        await storePhoto(db, photoId, entry, images[photoIndex % images.length]);
-        photoIndex += 1;
+      for (const photoId of entry.photoIds.filter((id) => !storedPhotoIds.has(id))) {
+        await storePhoto(db, photoId, entry, images[storedPhotoIds.size % images.length]);
+        storedPhotoIds.add(photoId);
       }
       await saveEntry(db, entry);
       streak = advanceStreak(streak, toLocalTime(new Date(entry.createdAt)));

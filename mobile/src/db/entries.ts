@@ -87,3 +87,15 @@ export async function saveEntry(db: SqlExecutor, entry: Entry): Promise<void> {
 export async function deleteEntry(db: SqlExecutor, entryId: string): Promise<void> {
   await db.execute('DELETE FROM entries WHERE id = ?', [entryId]);
 }
+
+/** Returns the photos of the Jobs that re-identify the Entry, which are deleted with it. */
+export async function listReidentificationPhotoIds(
+  db: SqlExecutor,
+  entryId: string,
+): Promise<string[]> {
+  const rows = await db.query<{ photo_id: string }>(
+    'SELECT photo_id FROM jobs JOIN job_photos ON job_id = jobs.id WHERE entry_id = ?',
+    [entryId],
+  );
+  return rows.map((row) => row.photo_id);
+}

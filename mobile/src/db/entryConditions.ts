@@ -9,6 +9,8 @@ export interface Condition {
   parameters: SqlValue[];
 }
 
+export const ALL_ENTRIES: Condition = { sql: 'TRUE', parameters: [] };
+
 const OBSERVED_DATE = 'substr(observed_at, 1, 10)';
 const OBSERVED_MONTH_AND_DAY = 'substr(observed_at, 6, 5)';
 
@@ -87,5 +89,5 @@ export function createSearchCondition(
     const alternatives = ambiguousWord === undefined ? [] : [matchText(ambiguousWord)];
     conditions.push(joinConditions('OR', [matchDates(dates, defaultHemisphere), ...alternatives]));
   }
-  return conditions.length === 0 ? createCondition('TRUE') : joinConditions('AND', conditions);
+  return conditions.length === 0 ? ALL_ENTRIES : joinConditions('AND', conditions);
 }

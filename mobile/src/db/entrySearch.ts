@@ -4,7 +4,8 @@ import type { EntrySummary } from '~/lib/entry';
 import type { LifeListItem } from '~/lib/lifeList';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
-import type { Condition } from './entryConditions';
+import { getDexTotals } from './badges';
+import { ALL_ENTRIES, type Condition } from './entryConditions';
 import { queryEntrySummaries } from './entrySummaries';
 import { querySingleRow } from './singleRow';
 import { parseTaxonJson } from './taxa';
@@ -17,6 +18,10 @@ export interface MatchCounts {
 }
 
 export function countMatches(db: SqlExecutor, condition: Condition): Promise<MatchCounts> {
+  if (condition === ALL_ENTRIES) {
+    // Needs no scan of the entries, which would delay the Dex's first rows.
+    return getDexTotals(db);
+  }
   return querySingleRow(
     db,
     `SELECT count(*) AS entryCount,
@@ -59,16 +64,37 @@ export async function listMatchingSpecies(
   return rows.map(({ taxonJson, ...item }) => ({ ...item, taxon: parseTaxonJson(taxonJson) }));
 }
 
-/** Returns the normalized names of the taxa and places that have an Entry. */
-export async function listKnownNames(db: SqlExecutor): Promise<string[]> {
-  const taxonRows = await db.query<{ name: string }>(
-    'SELECT search_text AS name FROM taxa WHERE id IN (SELECT taxon_id FROM entries)',
+interface DateSearchContext {
+  /** The normalized names of the taxa and places that have an Entry. */
+  knownNames: string[];
+  lastStoredLatitude: number | null;
+  hasBothHemispheres: boolean;
+}
+
+/** One row, because each statement and each row has a cost when it crosses to the JavaScript thread. */
+export async function getDateSearchContext(db: SqlExecutor): Promise<DateSearchContext> {
+  const row = await querySingleRow<{
+    taxon_names_json: string;
+    place_names_json: string;
+    last_latitude: number | null;
+    has_both_hemispheres: number | null;
+  }>(
+    db,
+    `SELECT
+       (SELECT json_group_array(search_text) FROM taxa
+        WHERE EXISTS (SELECT 1 FROM entries WHERE taxon_id = taxa.id)) AS taxon_names_json,
+       (SELECT json_group_array(DISTINCT place_name) FROM entries
+        WHERE place_name IS NOT NULL) AS place_names_json,
+       (SELECT coarse_lat FROM entries WHERE coarse_lat IS NOT NULL
+        ORDER BY created_at DESC, rowid DESC LIMIT 1) AS last_latitude,
+       (SELECT min(coarse_lat) < 0 AND max(coarse_lat) >= 0 FROM entries
+        WHERE coarse_lat IS NOT NULL) AS has_both_hemispheres`,
   );
-  const placeRows = await db.query<{ name: string }>(
-    'SELECT DISTINCT place_name AS name FROM entries WHERE place_name IS NOT NULL',
-  );
-  return [
-    ...taxonRows.map((row) => row.name),
-    ...placeRows.map((row) => normalizeSearchText(row.name)),
-  ];
+  const taxonNames = JSON.parse(row.taxon_names_json) as string[];
+  const placeNames = JSON.parse(row.place_names_json) as string[];
+  return {
+    knownNames: [...taxonNames, ...placeNames.map(normalizeSearchText)],
+    lastStoredLatitude: row.last_latitude,
+    hasBothHemispheres: row.has_both_hemispheres === 1,
+  };
 }

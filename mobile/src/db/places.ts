@@ -30,18 +30,3 @@ export async function listPlaceNamesInCell(
   );
   return rows.map((row) => row.place_name);
 }
-
-export async function findLastStoredLatitude(db: SqlExecutor): Promise<number | undefined> {
-  const [row] = await db.query<{ coarse_lat: number }>(
-    `SELECT coarse_lat FROM entries WHERE coarse_lat IS NOT NULL
-     ORDER BY created_at DESC, rowid DESC LIMIT 1`,
-  );
-  return row?.coarse_lat;
-}
-
-export async function hasEntriesInBothHemispheres(db: SqlExecutor): Promise<boolean> {
-  const rows = await db.query(
-    'SELECT DISTINCT coarse_lat < 0 FROM entries WHERE coarse_lat IS NOT NULL',
-  );
-  return rows.length === 2;
-}

@@ -11,7 +11,7 @@ export const streakSchema = z.object({
   best: z.int().positive(),
   /** The latest local day on which an Entry was saved. */
   lastDay: z.iso.date(),
-  /** The device's UTC offset on `lastDay`; positive east of Greenwich. */
+  /** The device's UTC offset at the latest save; positive east of Greenwich. */
   utcOffsetMinutes: z.int(),
 });
 export type Streak = z.infer<typeof streakSchema>;
@@ -48,7 +48,7 @@ function hasLapsed(streak: Streak, now: LocalTime): boolean {
 export function advanceStreak(streak: Streak | null, now: LocalTime): Streak {
   const today = getLocalDay(now);
   if (streak !== null && today <= streak.lastDay) {
-    return streak;
+    return { ...streak, utcOffsetMinutes: now.utcOffsetMinutes };
   }
   const current = streak === null || hasLapsed(streak, now) ? 1 : streak.current + 1;
   return {

@@ -2,13 +2,12 @@ import { readDatabase } from '~/db/database';
 import { createSearchCondition } from '~/db/entryConditions';
 import {
   countMatches,
-  listKnownNames,
+  getDateSearchContext,
   listMatchingEntries,
   listMatchingSpecies,
   type MatchCounts,
 } from '~/db/entrySearch';
-import { findLastStoredLatitude, hasEntriesInBothHemispheres } from '~/db/places';
-import { type DateCriterion, getHemisphere, type Hemisphere } from '~/lib/dexSearch/dateRange';
+import { getHemisphere, type Hemisphere } from '~/lib/dexSearch/dateRange';
 import type { DexFilters } from '~/lib/dexSearch/filters';
 import { parseSearchQuery, type SearchQuery } from '~/lib/dexSearch/searchQuery';
 import type { EntrySummary } from '~/lib/entry';
@@ -34,40 +33,35 @@ export interface DexSearchResult extends MatchCounts {
   lifeList: LifeListItem[];
 }
 
-async function parseSearchText(db: SqlExecutor, text: string): Promise<SearchQuery> {
-  const now = new Date();
-  // The names are loaded only when they can change the reading.
-  const query = parseSearchQuery(text, now, []);
-  return query.dates ? parseSearchQuery(text, now, await listKnownNames(db)) : query;
-}
-
-async function listHemispheres(
+async function interpretText(
   db: SqlExecutor,
-  dates: DateCriterion | undefined,
-): Promise<DexSearchResult['hemispheres']> {
-  if (dates?.north.from === dates?.south.from) {
-    return ['north'];
+  text: string,
+): Promise<Pick<DexSearchResult, 'query' | 'hemispheres'>> {
+  const now = new Date();
+  const plainQuery = parseSearchQuery(text, now, []);
+  if (plainQuery.dates === undefined) {
+    return { query: plainQuery, hemispheres: ['north'] };
   }
-  const hemisphere = getHemisphere(await findLastStoredLatitude(db));
-  if (await hasEntriesInBothHemispheres(db)) {
-    return [hemisphere, hemisphere === 'north' ? 'south' : 'north'];
+  const { knownNames, lastStoredLatitude, hasBothHemispheres } = await getDateSearchContext(db);
+  const query = parseSearchQuery(text, now, knownNames);
+  if (query.dates?.north.from === query.dates?.south.from) {
+    return { query, hemispheres: ['north'] };
   }
-  return [hemisphere];
+  const hemisphere = getHemisphere(lastStoredLatitude);
+  const otherHemisphere = hemisphere === 'north' ? 'south' : 'north';
+  return { query, hemispheres: hasBothHemispheres ? [hemisphere, otherHemisphere] : [hemisphere] };
 }
 
 /** Returns the first `limit` rows of the view, and the counts of all matches. */
 export function searchDex(search: DexSearch, limit: number): Promise<DexSearchResult> {
   return readDatabase(async (db) => {
-    const query = await parseSearchText(db, search.text);
-    const hemispheres = await listHemispheres(db, query.dates);
+    const { query, hemispheres } = await interpretText(db, search.text);
     const condition = createSearchCondition(query, search.filters, hemispheres[0]);
-    return {
-      search,
-      query,
-      hemispheres,
-      ...(await countMatches(db, condition)),
-      entries: search.view === 'sightings' ? await listMatchingEntries(db, condition, limit) : [],
-      lifeList: search.view === 'lifeList' ? await listMatchingSpecies(db, condition, limit) : [],
-    };
+    const [{ entryCount, speciesCount }, entries, lifeList] = await Promise.all([
+      countMatches(db, condition),
+      search.view === 'sightings' ? listMatchingEntries(db, condition, limit) : [],
+      search.view === 'lifeList' ? listMatchingSpecies(db, condition, limit) : [],
+    ]);
+    return { search, query, hemispheres, entryCount, speciesCount, entries, lifeList };
   });
 }

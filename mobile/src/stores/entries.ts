@@ -3,8 +3,7 @@ import { t } from 'i18next';
 
 import { readDatabase } from '~/db/database';
 import { deleteDraft, findDraft, linkDraftPhoto, saveDraft } from '~/db/drafts';
-import { deleteEntry, findEntry, saveEntry } from '~/db/entries';
-import { listJobs } from '~/db/jobs';
+import { deleteEntry, findEntry, listReidentificationPhotoIds, saveEntry } from '~/db/entries';
 import { linkEntryToPage, listPagesLinkedToEntry } from '~/db/notebookPages';
 import { findTaxon, resolveTaxonId } from '~/db/taxa';
 import type { Entry } from '~/lib/entry';
@@ -69,9 +68,7 @@ function deleteEntryRows(entryId: string): Promise<DeletedEntry | undefined> {
       return undefined;
     }
     const pages = await listPagesLinkedToEntry(db, entryId);
-    const jobPhotoIds = (await listJobs(db))
-      .filter((job) => job.entryId === entryId)
-      .flatMap((job) => job.photos.map((photo) => photo.id));
+    const jobPhotoIds = await listReidentificationPhotoIds(db, entryId);
     const draftTarget = getEntryDraftTarget({ entryId });
     const draft = await findDraft(db, draftTarget);
     const draftPhotoIds = await deleteDraft(db, draftTarget);

@@ -14,10 +14,11 @@ export const DEX_TABLES = [
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL
   )`,
-  'CREATE INDEX entries_observed_at_index ON entries (observed_at, id)',
+  // Covers text and date searches, in display order.
+  'CREATE INDEX entries_search_index ON entries (observed_at, id, taxon_id, coarse_lat, search_text)',
   'CREATE INDEX entries_taxon_id_index ON entries (taxon_id, observed_at)',
   'CREATE INDEX entries_place_name_index ON entries (place_name)',
-  'CREATE INDEX entries_located_index ON entries (created_at) WHERE coarse_lat IS NOT NULL',
+  'CREATE INDEX entries_located_index ON entries (created_at, coarse_lat) WHERE coarse_lat IS NOT NULL',
   `CREATE TABLE entry_photos (
     entry_id TEXT NOT NULL REFERENCES entries ON DELETE CASCADE,
     photo_id TEXT NOT NULL REFERENCES photos,

@@ -3,7 +3,6 @@ import {
   endOfISOWeek,
   endOfMonth,
   endOfYear,
-  isValid,
   startOfDay,
   startOfISOWeek,
   startOfMonth,
@@ -21,8 +20,8 @@ type Period = [start: Date, end: Date];
 /** "Past week" and "last 3 months" end today, whereas "last week" is a calendar week. */
 const ROLLING_PERIOD_PATTERN = /^(past\s|last\s+\S.*(day|week|month|year)s$)/;
 
-/** A year, such as "2025" or "2025/26", or an ISO month, such as "2026-04". */
-const YEAR_PATTERN = /\b((?:19|20)\d\d)(?:-(0[1-9]|1[0-2])|[/–-](?:20)?\d\d)?\b/g;
+/** A year ("2025"), an ISO month ("2026-04") or a range of years ("2025/26", "2019-2021"). */
+const YEAR_PATTERN = /\b((?:19|20)\d\d)(?:-(0[1-9]|1[0-2])|[/–-](?:20)?(\d\d))?\b/g;
 
 function getPeriodAtPrecision(components: Components): Period {
   const date = components.date();
@@ -54,13 +53,20 @@ function findPeriod(result: ParsedResult, now: Date): Period | undefined {
     return [start.date(), now];
   }
   if (/\bweeks?\b/.test(text) && !end) {
-    return [startOfISOWeek(start.date()), endOfISOWeek(start.date())];
+    // For "this week", chrono returns the Sunday before the ISO week.
+    const day = text.startsWith('this') ? now : start.date();
+    return [startOfISOWeek(day), endOfISOWeek(day)];
   }
   if (start.isCertain('month') || start.isCertain('year')) {
     return [getPeriodAtPrecision(start)[0], getPeriodAtPrecision(end ?? start)[1]];
   }
   // A time of day is a date in "this morning", but not in "night heron".
   return text.startsWith('this ') ? [now, now] : undefined;
+}
+
+/** Calendar dates are compared as strings. */
+function hasFourDigitYear(date: Date): boolean {
+  return date.getFullYear() >= 1000 && date.getFullYear() < 9999;
 }
 
 function toDateRange([start, end]: Period): DateRange {
@@ -80,23 +86,28 @@ function createMatch(index: number, text: string, range: DateRange, isAnnual: bo
 }
 
 function findChronoMatches(text: string, now: Date): DateMatch[] {
-  return britishParser.parse(text, now).flatMap((result) => {
+  // chrono joins a range with "to" only. The extra space preserves the indexes.
+  const rangeText = text.replace(/(\bbetween\b.+?)\band\b/, '$1to ');
+  return britishParser.parse(rangeText, now).flatMap((result) => {
     const period = findPeriod(result, now);
-    if (!period?.every(isValid)) {
+    if (!period?.every(hasFourDigitYear)) {
       return [];
     }
-    const isAnnual = result.start.isCertain('month') && !result.start.isCertain('year');
+    const { start, end } = result;
+    const isAnnual =
+      start.isCertain('month') && !start.isCertain('year') && !end?.isCertain('year');
     const dates = toDateRange(period);
-    const range = isAnnual ? toAnnualRange(dates, result.start.isCertain('day')) : dates;
+    const range = isAnnual ? toAnnualRange(dates, start.isCertain('day')) : dates;
     return createMatch(result.index, result.text, range, isAnnual);
   });
 }
 
 function findYearMatches(text: string): DateMatch[] {
   return Array.from(text.matchAll(YEAR_PATTERN), (match) => {
-    const [phrase, year, month] = match;
+    const [phrase, year, month, shortEndYear] = match;
     const start = new Date(Number(year), Number(month ?? 1) - 1);
-    const end = month === undefined ? endOfYear(start) : endOfMonth(start);
+    const endYear = shortEndYear === undefined ? Number(year) : 2000 + Number(shortEndYear);
+    const end = month === undefined ? new Date(endYear, 11, 31) : endOfMonth(start);
     return createMatch(match.index, phrase, toDateRange([start, end]), false);
   });
 }

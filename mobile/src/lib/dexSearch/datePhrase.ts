@@ -29,8 +29,9 @@ function toDatedCriterion(
   return { isAnnual: false, north: getDates(north), south: getDates(south) };
 }
 
+/** Two adjacent years also count, as in "winter 2025/26". */
 function isWholeYear({ north: { from, to } }: DateMatch): boolean {
-  return from === `${getYearOf(from)}-01-01` && to === `${getYearOf(from)}-12-31`;
+  return from.endsWith('01-01') && to.endsWith('12-31') && getYearOf(to) - getYearOf(from) <= 1;
 }
 
 function applyModifiers(text: string, match: DateMatch, today: string): DatePhrase {

@@ -23,19 +23,22 @@ export interface DateMatch extends DateCriterion {
   endIndex: number;
 }
 
-export function getHemisphere(latitude: number | undefined): Hemisphere {
-  return latitude !== undefined && latitude < 0 ? 'south' : 'north';
+export function getHemisphere(latitude: number | null): Hemisphere {
+  return latitude !== null && latitude < 0 ? 'south' : 'north';
 }
 
 export function getYearOf(calendarDate: string): number {
   return Number(calendarDate.slice(0, 'yyyy'.length));
 }
 
+function getDateInYear(day: string, year: number): string {
+  return day === '02-29' && !isExists(year, 1, 29) ? `${year}-02-28` : `${year}-${day}`;
+}
+
 /** Returns the instance of `range` that starts in `year`. */
 export function getRangeInYear(range: AnnualRange, year: number): DateRange {
   const endYear = range.from > range.to ? year + 1 : year;
-  const endDay = range.to === '02-29' && !isExists(endYear, 1, 29) ? '02-28' : range.to;
-  return { from: `${year}-${range.from}`, to: `${endYear}-${endDay}` };
+  return { from: getDateInYear(range.from, year), to: getDateInYear(range.to, endYear) };
 }
 
 export function getLatestStartedRange(range: AnnualRange, today: string): DateRange {

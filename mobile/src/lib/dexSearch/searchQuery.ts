@@ -51,6 +51,10 @@ function removeStopWords(words: string[]): string[] {
  * Dex's taxa and places, so that "winter wren" and "Cape May" are not read as dates.
  */
 export function parseSearchQuery(rawText: string, now: Date, knownNames: string[]): SearchQuery {
+  if (rawText === '') {
+    // chrono's first call compiles its patterns, which would delay the Dex's first rows.
+    return { words: [] };
+  }
   const text = rawText.toLowerCase();
   const phrase = findDatePhrase(maskSpans(text, findNameSpans(text, knownNames), '_'), now);
   if (phrase === undefined) {
@@ -61,7 +65,8 @@ export function parseSearchQuery(rawText: string, now: Date, knownNames: string[
   const phraseText = phrase.spans
     .map((span) => text.slice(span.startIndex, span.endIndex))
     .join(' ');
-  const isAmbiguous = (phrase.criterion.isAnnual ? /^[a-z]+$/ : /^\d+$/).test(phraseText);
+  const isSingleWord = (phrase.criterion.isAnnual ? /^[a-z]+$/ : /^\d+$/).test(phraseText);
+  const isAmbiguous = isSingleWord && !` ${text}`.includes(` in ${phraseText}`);
   return {
     words: removeStopWords(splitWords(maskSpans(text, phrase.spans, ' '))),
     dates: phrase.criterion,

@@ -15,6 +15,9 @@ import { SightingItem, SpeciesItem } from './DexItems';
 import { NewBadgeCard } from './NewBadgeCard';
 import { SearchSummary } from './SearchSummary';
 
+/** Each mounted row renders again for each search result, so few are kept off screen. */
+const DRAW_DISTANCE = 120;
+
 type DexItem = EntrySummary | LifeListItem;
 
 interface DexResultsProps {
@@ -73,7 +76,9 @@ export const DexResults = memo(function DexResults({
   const isGrid = layout === 'grid';
   const items: DexItem[] = search.view === 'sightings' ? result.entries : result.lifeList;
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [search]);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [search]);
 
   if (isDexEmpty(result)) {
     return <EmptyDex />;
@@ -84,6 +89,7 @@ export const DexResults = memo(function DexResults({
       ref={listRef}
       testID="dex-list"
       data={items}
+      drawDistance={DRAW_DISTANCE}
       numColumns={isGrid ? 2 : 1}
       keyExtractor={(item) => ('id' in item ? item.id : item.taxon.id)}
       renderItem={({ item, index }) =>

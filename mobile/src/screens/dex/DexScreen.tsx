@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { AsyncContent } from '~/components/AsyncContent';
 import { TabScreen } from '~/components/TabScreen';
@@ -14,6 +15,10 @@ export function DexScreen() {
   const { t } = useTranslation();
   const { search, result, updateSearch, loadMoreRows } = useDexSearch();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const openFilterSheet = useCallback(() => {
+    Keyboard.dismiss();
+    setIsFilterSheetOpen(true);
+  }, []);
   const isEmpty = result.data !== undefined && isDexEmpty(result.data);
 
   return (
@@ -22,11 +27,7 @@ export function DexScreen() {
       actions={<DexActions />}
       toolbar={
         !isEmpty && (
-          <DexToolbar
-            search={search}
-            onChange={updateSearch}
-            onOpenFilters={() => setIsFilterSheetOpen(true)}
-          />
+          <DexToolbar search={search} onChange={updateSearch} onOpenFilters={openFilterSheet} />
         )
       }
     >
@@ -35,13 +36,14 @@ export function DexScreen() {
           <DexResults result={data} onSearchChange={updateSearch} onEndReached={loadMoreRows} />
         )}
       </AsyncContent>
-      <FilterSheet
-        isVisible={isFilterSheetOpen}
-        filters={search.filters}
-        matchCount={result.data?.entryCount ?? 0}
-        onChange={(filters) => updateSearch({ filters })}
-        onClose={() => setIsFilterSheetOpen(false)}
-      />
+      {isFilterSheetOpen && (
+        <FilterSheet
+          filters={search.filters}
+          matchCount={result.data?.entryCount ?? 0}
+          onChange={(filters) => updateSearch({ filters })}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -18,7 +18,6 @@ interface FilterFieldsProps {
 }
 
 interface FilterSheetProps extends FilterFieldsProps {
-  isVisible: boolean;
   matchCount: number;
   onClose: () => void;
 }
@@ -91,16 +90,10 @@ function FilterFields({ filters, onChange }: FilterFieldsProps) {
 }
 
 /** Each change applies at once, so that the button can show the number of matches. */
-export function FilterSheet({
-  isVisible,
-  matchCount,
-  onClose,
-  filters,
-  onChange,
-}: FilterSheetProps) {
+export function FilterSheet({ matchCount, onClose, filters, onChange }: FilterSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet isFullHeight title={t('dex.filters.title')} isVisible={isVisible} onClose={onClose}>
+    <Sheet isFullHeight title={t('dex.filters.title')} isVisible onClose={onClose}>
       <FilterFields filters={filters} onChange={onChange} />
       <View className="flex-row gap-2 border-t border-outline px-4 py-3">
         <Button
