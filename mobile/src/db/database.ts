@@ -20,6 +20,8 @@ async function getMigratedConnection(): Promise<SqliteConnection> {
   connection ??= await openSqliteConnection(DATABASE_FILE_NAME);
   if (!isMigrated) {
     await connection.execute('PRAGMA foreign_keys = ON');
+    // 16 MB. With the default 2 MB, each search of a large Dex reads its index from disk again.
+    await connection.execute('PRAGMA cache_size = -16000');
     await applyMigrations(connection, MIGRATIONS);
     isMigrated = true;
   }

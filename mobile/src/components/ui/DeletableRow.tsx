@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from './Icon';
@@ -13,6 +13,10 @@ interface DeletableRowProps {
   children: ReactNode;
 }
 
+function renderSpacer() {
+  return <View className="w-20" />;
+}
+
 /** A pressable list row. Swiping left reveals a delete button. */
 export function DeletableRow({ itemName, onPress, onDelete, children }: DeletableRowProps) {
   const { t } = useTranslation();
@@ -20,9 +24,12 @@ export function DeletableRow({ itemName, onPress, onDelete, children }: Deletabl
   // Releasing a swipe also fires the row's onPress.
   const isDraggingRef = useRef(false);
   const [isOpen, setIsOpen] = useState(false);
+  // The delete button mounts on the first drag, which keeps long lists cheap to render.
+  const [hasDragged, setHasDragged] = useState(false);
 
   const startDrag = () => {
     isDraggingRef.current = true;
+    setHasDragged(true);
   };
   // A fully dragged row settles before that onPress fires, so the flag is cleared in a later task.
   const endDrag = () => {
@@ -62,7 +69,7 @@ export function DeletableRow({ itemName, onPress, onDelete, children }: Deletabl
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderDeleteButton}
+      renderRightActions={hasDragged ? renderDeleteButton : renderSpacer}
       onSwipeableOpenStartDrag={startDrag}
       onSwipeableCloseStartDrag={startDrag}
       onSwipeableWillOpen={() => setIsOpen(true)}
