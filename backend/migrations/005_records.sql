@@ -39,6 +39,8 @@ CREATE TABLE records (
   month smallint NOT NULL
 );
 CREATE INDEX records_taxon_key_index ON records (taxon_key, import_key, cell_id);
+-- Keeps the planner on the index when the table has many records of only a few species.
+ALTER TABLE records ALTER taxon_key SET (n_distinct = 20000);
 
 -- The remaining tables are rollups of records, updated in the transaction that changes it.
 

@@ -16,6 +16,11 @@ export interface TaxonRecordCount {
   recordCount: number;
 }
 
+interface Tile {
+  tileId: number;
+  entries: Buffer;
+}
+
 interface AreaRecords {
   /** Sorted by `recordCount`, descending. */
   taxonCounts: TaxonRecordCount[];
@@ -40,23 +45,59 @@ export function getTileAppendStatement(countsQuery: string): string {
     ON CONFLICT (tile_id, month) DO UPDATE SET entries = record_tiles.entries || excluded.entries`;
 }
 
+/** Sums counts by small non-negative integer keys. An array is several times faster than a Map. */
 class CountsByKey {
-  private readonly totals = new Map<number, { key: number; count: number }>();
+  private counts = new Int32Array(0);
 
   add(key: number, count: number): void {
-    const total = this.totals.get(key);
-    if (total === undefined) {
-      this.totals.set(key, { key, count });
-    } else {
-      total.count += count;
+    if (key >= this.counts.length) {
+      const grownCounts = new Int32Array(2 * key + 1);
+      grownCounts.set(this.counts);
+      this.counts = grownCounts;
     }
+    this.counts[key] = this.getCount(key) + count;
   }
 
-  listDescending(): { key: number; count: number }[] {
-    return [...this.totals.values()]
-      .filter(({ count }) => count > 0)
-      .sort((left, right) => right.count - left.count || left.key - right.key);
+  getCount(key: number): number {
+    return this.counts[key] ?? 0;
   }
+
+  /** Returns the keys with a positive count, the greatest count first. */
+  listKeys(): number[] {
+    const keys: number[] = [];
+    for (let key = 0; key < this.counts.length; key++) {
+      if (this.getCount(key) > 0) {
+        keys.push(key);
+      }
+    }
+    return keys.sort((left, right) => this.getCount(right) - this.getCount(left));
+  }
+}
+
+/** Sums the entries of `tiles` that are in one of `cellIds`, which must be sorted. */
+function sumEntries(tiles: readonly Tile[], cellIds: readonly number[]): AreaRecords {
+  const firstCellId = cellIds[0] ?? 0;
+  const isIncluded = new Uint8Array((cellIds.at(-1) ?? 0) - firstCellId + 1);
+  for (const cellId of cellIds) {
+    isIncluded[cellId - firstCellId] = 1;
+  }
+
+  const taxa = new CountsByKey();
+  const datasets = new CountsByKey();
+  for (const { tileId, entries } of tiles) {
+    const view = new DataView(entries.buffer, entries.byteOffset, entries.length);
+    for (let start = 0; start < entries.length; start += ENTRY_BYTE_COUNT) {
+      if (isIncluded[tileId + view.getInt16(start + CELL_OFFSET) - firstCellId] === 1) {
+        const recordCount = view.getInt32(start + RECORD_COUNT_OFFSET);
+        taxa.add(view.getInt32(start + TAXON_KEY_OFFSET), recordCount);
+        datasets.add(view.getInt32(start + DATASET_KEY_OFFSET), recordCount);
+      }
+    }
+  }
+  return {
+    taxonCounts: taxa.listKeys().map((key) => ({ taxonKey: key, recordCount: taxa.getCount(key) })),
+    datasetKeys: datasets.listKeys(),
+  };
 }
 
 /** Counts the records inside `circle`. Without `month`, counts those of every month and of none. */
@@ -65,32 +106,14 @@ export async function getAreaRecords(
   circle: Circle,
   month?: number,
 ): Promise<AreaRecords> {
-  const cellIds = new Set(listCircleCellIds(circle));
-  const tileIds = new Set([...cellIds].map((cellId) => cellId & TILE_MASK));
-  const { rows } = await db.query<{ tileId: number; entries: Buffer }>(
+  const cellIds = listCircleCellIds(circle);
+  const tileIds = new Set(cellIds.map((cellId) => cellId & TILE_MASK));
+  const { rows } = await db.query<Tile>(
     `SELECT tile_id AS "tileId", entries FROM record_tiles
      WHERE tile_id = ANY($1) AND ($2::smallint IS NULL OR month = $2)`,
     [[...tileIds], month],
   );
-
-  const taxa = new CountsByKey();
-  const datasets = new CountsByKey();
-  for (const { tileId, entries } of rows) {
-    const view = new DataView(entries.buffer, entries.byteOffset, entries.length);
-    for (let start = 0; start < entries.length; start += ENTRY_BYTE_COUNT) {
-      if (cellIds.has(tileId + view.getInt16(start + CELL_OFFSET))) {
-        const recordCount = view.getInt32(start + RECORD_COUNT_OFFSET);
-        taxa.add(view.getInt32(start + TAXON_KEY_OFFSET), recordCount);
-        datasets.add(view.getInt32(start + DATASET_KEY_OFFSET), recordCount);
-      }
-    }
-  }
-  return {
-    taxonCounts: taxa
-      .listDescending()
-      .map(({ key, count }) => ({ taxonKey: key, recordCount: count })),
-    datasetKeys: datasets.listDescending().map(({ key }) => key),
-  };
+  return sumEntries(rows, cellIds);
 }
 
 export async function countAreaRecordsByTaxon(

@@ -14,7 +14,7 @@ const FOLLOWS = `
     id uuid, taxon_key integer, cells int4multirange, after_key integer, last_key integer
   )`;
 
-/** The new records of the row `follow`. The BETWEEN condition lets the index skip other latitudes. */
+/** The new records of the row `follow`. BETWEEN filters by latitude inside the index. */
 const NEW_RECORDS = `
   SELECT * FROM records
   WHERE taxon_key = ANY(ARRAY(
