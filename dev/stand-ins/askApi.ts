@@ -1,4 +1,4 @@
-import { type AskResponse, type FactTopic, formatMeasurement } from '@spoorbook/contract';
+import { type AskResponse, type FactTopic, formatFactValue } from '@spoorbook/contract';
 
 import type { AskApi } from '~/api/askApi';
 
@@ -20,9 +20,7 @@ function createCannedAnswer(taxonId: string, question: string): AskResponse {
     const text = 'The sourced facts don’t cover this.';
     return { text, citedFactIds: [], covered: false, quoted: false };
   }
-  const text =
-    fact.unit === null ? fact.value : `${formatMeasurement(Number(fact.value), fact.unit)}.`;
-  return { text, citedFactIds: [fact.id], covered: true, quoted: true };
+  return { text: formatFactValue(fact), citedFactIds: [fact.id], covered: true, quoted: true };
 }
 
 export function createStandInAskApi(transport: StandInTransport): AskApi {

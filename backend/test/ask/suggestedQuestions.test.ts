@@ -1,6 +1,5 @@
 import { factTopicSchema } from '@spoorbook/contract';
 import { expect, it } from 'vitest';
-
 import { ask } from '~/i18n/en/ask';
 import { listSuggestionKeys } from '~/lib/suggestedQuestions';
 

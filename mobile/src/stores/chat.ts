@@ -7,12 +7,14 @@ import { resolveTaxonId, saveTaxon } from '~/db/taxa';
 import type { ChatMessage } from '~/lib/chatMessage';
 
 import { getApiClients } from './apiClients';
-import { commitChange } from './changes';
+import { commitChange, publishChange } from './changes';
 import { findCachedTaxonDetails, loadTaxonDetails, type TaxonDetails } from './taxonDetails';
 import { getWipeSignal } from './wipeSignal';
 
 export interface Chat extends TaxonDetails {
   messages: ChatMessage[];
+  /** Read together with `messages`, so that a question is always in exactly one of them. */
+  unansweredQuestion: UnansweredQuestion | undefined;
 }
 
 export type UnansweredQuestion =
@@ -31,8 +33,14 @@ function clearChatInputs(): void {
 }
 
 function updateChatInput(taxonId: string, changes: ChatInput): void {
+  // Adding the same listener again has no effect.
   getWipeSignal().addEventListener('abort', clearChatInputs);
   useChatInputStore.setState((inputs) => ({ [taxonId]: { ...inputs[taxonId], ...changes } }));
+}
+
+function setUnansweredQuestion(taxonId: string, question: UnansweredQuestion | undefined): void {
+  updateChatInput(taxonId, { unansweredQuestion: question });
+  publishChange(['chat']);
 }
 
 export function setDraft(taxonId: string, draft: string): void {
@@ -42,17 +50,16 @@ export function setDraft(taxonId: string, draft: string): void {
 /** Moves the failed question into the draft, before any text typed since. */
 export function editFailedQuestion(taxonId: string): void {
   const { draft, unansweredQuestion } = useChatInputStore.getState()[taxonId] ?? {};
-  updateChatInput(taxonId, {
-    draft: [unansweredQuestion?.text, draft].filter(Boolean).join(' '),
-    unansweredQuestion: undefined,
-  });
+  setDraft(taxonId, [unansweredQuestion?.text, draft].filter(Boolean).join(' '));
+  setUnansweredQuestion(taxonId, undefined);
 }
 
 export async function loadChat(taxonId: string, signal: AbortSignal): Promise<Chat> {
   const details =
     (await findCachedTaxonDetails(taxonId)) ?? (await loadTaxonDetails(taxonId, signal));
   const messages = await readDatabase((db) => listChatMessages(db, details.taxon.id));
-  return { ...details, messages };
+  const unansweredQuestion = useChatInputStore.getState()[taxonId]?.unansweredQuestion;
+  return { ...details, messages, unansweredQuestion };
 }
 
 async function fetchAndStoreAnswer(taxonId: string, question: string, signal: AbortSignal) {
@@ -96,14 +103,14 @@ async function fetchAndStoreAnswer(taxonId: string, question: string, signal: Ab
  */
 export async function sendQuestion(taxonId: string, question: string): Promise<string | undefined> {
   const wipeSignal = getWipeSignal();
-  updateChatInput(taxonId, { unansweredQuestion: { status: 'sending', text: question } });
+  setUnansweredQuestion(taxonId, { status: 'sending', text: question });
   try {
     const answerText = await fetchAndStoreAnswer(taxonId, question, wipeSignal);
-    updateChatInput(taxonId, { unansweredQuestion: undefined });
+    setUnansweredQuestion(taxonId, undefined);
     return answerText;
   } catch (error) {
     if (!wipeSignal.aborted) {
-      updateChatInput(taxonId, { unansweredQuestion: { status: 'failed', text: question, error } });
+      setUnansweredQuestion(taxonId, { status: 'failed', text: question, error });
     }
     return undefined;
   }

@@ -1,4 +1,4 @@
-import { type Fact, formatMeasurement } from '@spoorbook/contract';
+import { type Fact, formatFactValue } from '@spoorbook/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,11 +14,7 @@ function CitedFact({ fact, isQuoted }: { fact: Fact; isQuoted: boolean }) {
   return (
     <View>
       <Text className="font-medium">{t(`species.topics.${fact.topic}`)}</Text>
-      {!isQuoted && (
-        <Text>
-          {fact.unit === null ? fact.value : formatMeasurement(Number(fact.value), fact.unit)}
-        </Text>
-      )}
+      {!isQuoted && <Text>{formatFactValue(fact)}</Text>}
       {fact.topic === 'maxLifespan' && <Text>{t('species.measurements.maxLifespanNote')}</Text>}
       <SourceCredit credit={fact} />
     </View>

@@ -5,18 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { listSuggestionKeys } from '~/lib/suggestedQuestions';
-import { type Chat, editFailedQuestion, sendQuestion, useChatInputStore } from '~/stores/chat';
+import { type Chat, editFailedQuestion, sendQuestion } from '~/stores/chat';
 
+import { AnswerStatus } from './AnswerStatus';
 import { ChatIntro } from './ChatIntro';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { SuggestedQuestions } from './SuggestedQuestions';
-import { UnansweredQuestionView } from './UnansweredQuestionView';
 
 export function ChatView({ taxonId, chat }: { taxonId: string; chat: Chat }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const unansweredQuestion = useChatInputStore((inputs) => inputs[taxonId]?.unansweredQuestion);
+  const { unansweredQuestion } = chat;
   const sendAction = useAsyncAction(async (question: string) => {
     const answerText = await sendQuestion(taxonId, question);
     AccessibilityInfo.announceForAccessibility(answerText ?? t('ask.failed'));
@@ -35,9 +35,9 @@ export function ChatView({ taxonId, chat }: { taxonId: string; chat: Chat }) {
       {isEmpty ? (
         <ChatIntro taxon={chat.taxon} suggestionKeys={suggestionKeys} onSelect={sendAction.run} />
       ) : (
-        <MessageList messages={chat.messages}>
+        <MessageList messages={chat.messages} unansweredText={unansweredQuestion?.text}>
           {unansweredQuestion ? (
-            <UnansweredQuestionView
+            <AnswerStatus
               question={unansweredQuestion}
               onRetry={() => sendAction.run(unansweredQuestion.text)}
               onEdit={() => editFailedQuestion(taxonId)}

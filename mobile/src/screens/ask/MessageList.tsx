@@ -7,13 +7,16 @@ import type { ChatMessage } from '~/lib/chatMessage';
 import { AnswerBubble } from './AnswerBubble';
 import { QuestionBubble } from './QuestionBubble';
 
+type ListItem = ChatMessage | { id: 'unanswered'; role: 'user'; text: string };
+
 interface MessageListProps {
   messages: ChatMessage[];
+  unansweredText: string | undefined;
   /** Shown after the last message. */
   children: ReactNode;
 }
 
-function renderMessage({ item }: { item: ChatMessage }) {
+function renderMessage({ item }: { item: ListItem }) {
   return (
     <View className="px-4 pt-3">
       {item.role === 'user' ? <QuestionBubble text={item.text} /> : <AnswerBubble answer={item} />}
@@ -21,20 +24,24 @@ function renderMessage({ item }: { item: ChatMessage }) {
   );
 }
 
-export function MessageList({ messages, children }: MessageListProps) {
-  const listRef = useRef<FlashListRef<ChatMessage>>(null);
+export function MessageList({ messages, unansweredText, children }: MessageListProps) {
+  const items: ListItem[] =
+    unansweredText === undefined
+      ? messages
+      : [...messages, { id: 'unanswered', role: 'user', text: unansweredText }];
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
 
   // The end stays in view when a message arrives, the footer resizes or the keyboard opens.
   useEffect(() => {
     scrollToEnd();
-  }, [messages.length]);
+  }, [items.length]);
 
   return (
     <View className="flex-1" onLayout={scrollToEnd}>
       <FlashList
         ref={listRef}
-        data={messages}
+        data={items}
         keyExtractor={(message) => message.id}
         getItemType={(message) => message.role}
         renderItem={renderMessage}

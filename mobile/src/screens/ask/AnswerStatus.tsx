@@ -10,8 +10,6 @@ import type { UnansweredQuestion } from '~/stores/chat';
 import { getErrorCategory } from '~/stores/errorMessages';
 import { useNetworkStore } from '~/stores/network';
 
-import { QuestionBubble } from './QuestionBubble';
-
 interface FailureActions {
   onRetry: () => void;
   onEdit: () => void;
@@ -47,20 +45,17 @@ function FailureNotice({ error, onRetry, onEdit }: FailureActions & { error: unk
   );
 }
 
-export function UnansweredQuestionView({
+export function AnswerStatus({
   question,
   ...actions
 }: FailureActions & { question: UnansweredQuestion }) {
   return (
-    <>
-      <QuestionBubble text={question.text} />
-      <Card className="max-w-[92%] gap-1 self-start rounded-bl-md px-4 py-2.5">
-        {question.status === 'sending' ? (
-          <WaitingNotice />
-        ) : (
-          <FailureNotice error={question.error} {...actions} />
-        )}
-      </Card>
-    </>
+    <Card className="max-w-[92%] gap-1 self-start rounded-bl-md px-4 py-2.5">
+      {question.status === 'sending' ? (
+        <WaitingNotice />
+      ) : (
+        <FailureNotice error={question.error} {...actions} />
+      )}
+    </Card>
   );
 }
