@@ -31,7 +31,9 @@ function toUploadError(error: unknown): HttpError {
     return createPhotoCountError();
   }
   const cause = error instanceof Error ? error.message : String(error);
-  return new HttpError(400, 'invalid_multipart', `Invalid multipart body: ${cause}`);
+  const fieldPrefix =
+    error instanceof MulterError && error.field !== undefined ? `${error.field}: ` : '';
+  return new HttpError(400, 'invalid_multipart', `Invalid multipart body: ${fieldPrefix}${cause}`);
 }
 
 /** Returns a function that reads a request's photos into memory, and its fields into `body`. */

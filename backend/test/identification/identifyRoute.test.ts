@@ -135,6 +135,7 @@ describe('POST /identify refuses', () => {
   it.each([
     [{ lat: '51.5237', lon: '-0.2' }, 'lat: must be on the 0.1° grid'],
     [{ lat: '51.5', lon: 'west' }, 'lon: must be a decimal number'],
+    [{ lat: '1'.repeat(101), lon: '0' }, 'lat: Field value too long'],
     [{ lat: '51.5' }, 'must be sent together'],
   ])('the coordinates %o', (fields, message) =>
     expectRefusal(postPhotos(testApp, [jpeg], fields), 400, message),

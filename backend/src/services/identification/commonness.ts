@@ -31,7 +31,7 @@ export interface Commonness {
   ownShares: Float64Array;
 }
 
-export function getStarterWeight({ starterTier }: CatalogueRow): number {
+function getStarterWeight({ starterTier }: CatalogueRow): number {
   return starterTier === null ? 0 : (STARTER_TIER_WEIGHTS[starterTier - 1] ?? 0);
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ResolvedClass } from './classTable';
-import { type Commonness, distributeShares, getStarterWeight } from '../commonness';
+import { type Commonness, distributeShares } from '../commonness';
 import type { Distribution } from '../model';
 import { computeSoftmax } from '../softmax';
 import type { TaxonNode, Taxonomy } from '../taxonomy';
@@ -23,8 +23,8 @@ export const classifierCalibrationSchema = z.strictObject({
   classEscapeBias: z.number().default(-3),
   /** Lowers all those log-odds, per unit of the class's standard score. */
   standardScoreWeight: z.number().default(0),
-  /** Lowers the log-odds of escaping a species, per unit of its log commonness. */
-  commonnessWeight: z.number().default(0),
+  /** Added to speciesEscapeBias for a species of starter tier 1. */
+  commonSpeciesOffset: z.number().default(0),
   /** The log-odds that a class of a higher rank shows one of its typical members. */
   typicalMemberBias: z.number().default(0),
 });
@@ -79,8 +79,8 @@ function getEscapeProbability(
   }
   return computeSigmoid(
     calibration[ESCAPE_BIAS_NAMES[row.rank]] -
-      calibration.standardScoreWeight * (standardScore - REFERENCE_STANDARD_SCORE) -
-      calibration.commonnessWeight * Math.log1p(getStarterWeight(row)),
+      calibration.standardScoreWeight * (standardScore - REFERENCE_STANDARD_SCORE) +
+      (row.starterTier === 1 ? calibration.commonSpeciesOffset : 0),
   );
 }
 
