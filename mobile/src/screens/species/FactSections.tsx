@@ -1,4 +1,4 @@
-import { type Fact, formatMeasurement, type TaxonResponse } from '@spoorbook/contract';
+import { type Fact, formatFactValue, type TaxonResponse } from '@spoorbook/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -42,9 +42,7 @@ function MeasurementRow({ fact }: { fact: Fact }) {
         <Text variant="rowTitle" className="shrink">
           {t(`species.topics.${fact.topic}`)}
         </Text>
-        <Text variant="title">
-          {fact.unit === null ? fact.value : formatMeasurement(Number(fact.value), fact.unit)}
-        </Text>
+        <Text variant="title">{formatFactValue(fact)}</Text>
       </View>
       {fact.topic === 'maxLifespan' && <Text>{t('species.measurements.maxLifespanNote')}</Text>}
       {fact.topic === 'wingLength' && <Text>{t('species.measurements.wingLengthNote')}</Text>}

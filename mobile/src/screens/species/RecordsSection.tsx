@@ -1,5 +1,5 @@
 import { GRID_CELLS_PER_DEGREE, type RecordsResponse } from '@spoorbook/contract';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,9 @@ import { RecordFilterControls } from './RecordFilterControls';
 const DEBOUNCE_DELAY_MS = 250;
 const KILOMETRES_PER_DEGREE = 111;
 const EMPTY_FILTER: RecordFilter = { months: [] };
+
+/** Skips redrawing up to 2,000 points on each step of a year slider. */
+const MemoizedMap = memo(GeoMap);
 
 interface RecordsMapProps {
   taxonId: string;
@@ -52,7 +55,11 @@ function RecordsMap({ taxonId, allRecords, isFilterable }: RecordsMapProps) {
 
   return (
     <>
-      <GeoMap label={t('species.records.mapLabel')} points={records.points} className="h-[300px]" />
+      <MemoizedMap
+        label={t('species.records.mapLabel')}
+        points={records.points}
+        className="h-[300px]"
+      />
       {filtered.status === 'error' && (
         <Banner
           tone="error"
