@@ -132,6 +132,7 @@ it('moves a failed question into the input for editing', async () => {
   await renderFailedQuestion();
 
   pressButton('Edit question');
+  await screen.findByText('What would you like to know?');
 
   expect(screen.getByLabelText('Your question')).toHaveDisplayValue(DIET_QUESTION);
 });

@@ -46,7 +46,7 @@ export function Composer({ taxonId, isSending, onSend }: ComposerProps) {
           value={draft}
           onChangeText={handleChangeText}
           onSubmitEditing={sendDraft}
-          className="max-h-28 min-h-11 min-w-0 flex-1 rounded-3xl border border-outline px-4 py-2.5 text-[16px] text-main web:outline-accent web:[field-sizing:content] web:placeholder:text-caption"
+          className="max-h-28 min-h-11 min-w-0 flex-1 rounded-3xl border border-outline px-4 py-2.5 text-[16px] text-main web:outline-accent web:[field-sizing:content] web:placeholder:text-caption web:placeholder-shown:text-main"
         />
         <Pressable
           role="button"

@@ -19,7 +19,7 @@ interface Clause {
   intent: Intent | undefined;
 }
 
-export interface FactSelection {
+interface FactSelection {
   quotations: Quotation[];
   /** The clauses of the question that `quotations` answer. */
   coveredClauses: string[];
@@ -27,7 +27,7 @@ export interface FactSelection {
   hasSafetyClause: boolean;
 }
 
-export type FactSelector = (question: string, taxon: TaxonNames, facts: Fact[]) => FactSelection;
+type FactSelector = (question: string, taxon: TaxonNames, facts: Fact[]) => FactSelection;
 
 function findQuotations(intent: Intent | undefined, facts: Fact[]): Quotation[] {
   if (!isAnswerableIntent(intent)) {

@@ -13,7 +13,7 @@ const NEUTRAL_TOKENS = `it one is do did can have what how of to in on at for by
 const CONTEXTUAL_TOKENS = ['<unknown>', '<bodyPart>'];
 
 /** Returns undefined when no example is similar enough. */
-export type IntentClassifier = (tokens: string[]) => Intent | undefined;
+type IntentClassifier = (tokens: string[]) => Intent | undefined;
 
 function listVocabularyTerms(tokens: string[]): string[] {
   return tokens.map((token, index) =>

@@ -5,7 +5,7 @@ import wordListPath from 'word-list';
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz'.split('');
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,20}$/;
 
-export type SpellingCorrector = (word: string, nameWords: readonly string[]) => string;
+type SpellingCorrector = (word: string, nameWords: readonly string[]) => string;
 
 /** Lists the strings one edit away from `word`, the most frequent kinds of typo first. */
 function listSingleEdits(word: string): string[] {
