@@ -13,13 +13,14 @@ export function QueueStrip() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const counts = useJobCounts();
-  const summary = COUNT_NAMES.flatMap((name) =>
+  const phrases = COUNT_NAMES.flatMap((name) =>
     counts?.[name] ? t(`identify.strip.${name}`, { count: counts[name] }) : [],
-  ).join(' · ');
+  );
 
-  if (summary === '') {
+  if (phrases.length === 0) {
     return null;
   }
+  const summary = t('identify.strip.summary', { counts: phrases.join(', ') });
   return (
     <Pressable
       role="button"

@@ -1,9 +1,10 @@
-import { MIN_PHOTO_SHORT_SIDE_PX } from '@spoorbook/contract';
+import { MAX_PHOTOS_PER_JOB, MIN_PHOTO_SHORT_SIDE_PX } from '@spoorbook/contract';
 import { t } from 'i18next';
 
 import { type ImageMetadata, readImageMetadata } from '~/lib/imageMetadata';
 import type { DecodedImage, ImageFile, PhotoRejection, RejectionCause } from '~/lib/photo';
 import { getShortSide } from '~/lib/photoEncoding';
+import { isDiskFullError } from '~/lib/storageErrors';
 import { decodeImage } from '~/platform/imageCodec';
 import { openImageFile } from '~/platform/imageFiles';
 
@@ -33,7 +34,12 @@ export async function openCheckedImage(
     return metadata;
   }
   const { format } = metadata;
-  const image = await decodeImage(file, format).catch(() => undefined);
+  const image = await decodeImage(file, format).catch((error: unknown) => {
+    if (isDiskFullError(error)) {
+      throw error;
+    }
+    return undefined;
+  });
   if (image === undefined) {
     return UNIVERSAL_FORMATS.includes(format)
       ? { reason: 'unreadable' }
@@ -60,7 +66,7 @@ export function describeRejections(rejections: PhotoRejection[]): string[] {
         }),
   );
   if (overLimitCount > 0) {
-    messages.push(t('identify.rejections.overLimit', { count: overLimitCount }));
+    messages.push(t('identify.rejections.overLimit', { count: overLimitCount, max: MAX_PHOTOS_PER_JOB }));
   }
   return messages;
 }

@@ -29,6 +29,8 @@ interface ImportOptions {
   maxCount: number;
   /** Runs in the transaction that inserts each photo, to add the row that references it. */
   linkPhoto?: (db: SqlExecutor, photoId: string) => Promise<void>;
+  /** For a caller that has waited since the user chose the files: the wipe signal of that moment. */
+  wipeSignal?: AbortSignal;
 }
 
 export interface ImportResult {
@@ -108,7 +110,7 @@ async function importPhoto(
  * reference each photo or pass it to `releasePhotos`.
  */
 export function importPhotos(files: ImageFile[], options: ImportOptions): Promise<ImportResult> {
-  const wipeSignal = getWipeSignal();
+  const { wipeSignal = getWipeSignal() } = options;
   return withPhotoStoreLock(async () => {
     const result: ImportResult = { photos: [], rejections: [] };
     try {
@@ -126,6 +128,9 @@ export function importPhotos(files: ImageFile[], options: ImportOptions): Promis
       return result;
     } catch (error) {
       await releasePhotos(result.photos.map(({ id }) => id));
+      if (wipeSignal.aborted) {
+        return { photos: [], rejections: [] };
+      }
       throw error;
     } finally {
       files.forEach(deleteTemporaryFile);

@@ -28,6 +28,7 @@ import { createJob } from './jobs';
 import { readDevicePosition } from './location';
 import { importPhotos, type ImportResult, releasePhotos } from './photos';
 import { showToast } from './toast';
+import { getWipeSignal } from './wipeSignal';
 
 interface TrayState {
   isImporting: boolean;
@@ -49,11 +50,12 @@ export function loadTrayPhotos(): Promise<CroppedPhoto[]> {
 
 /** Adds the first usable `files` that fit. The Identify screen explains the others. */
 export function addFilesToTray(files: ImageFile[]): Promise<ImportResult> {
+  const wipeSignal = getWipeSignal();
   return enqueueTrayTask(async () => {
     useTrayStore.setState({ isImporting: true, rejections: [] });
     try {
       const maxCount = MAX_PHOTOS_PER_JOB - (await loadTrayPhotos()).length;
-      const result = await importPhotos(files, { maxCount, linkPhoto: appendTrayPhoto });
+      const result = await importPhotos(files, { maxCount, linkPhoto: appendTrayPhoto, wipeSignal });
       useTrayStore.setState({ rejections: result.rejections });
       return result;
     } finally {

@@ -19,3 +19,16 @@ export async function createImageFile(content: Sharp | Buffer = createImage(), n
   file.write(new Uint8Array(Buffer.isBuffer(content) ? content : await content.toBuffer()));
   return { uri: file.uri, name };
 }
+
+/** Returns a JPEG with the EXIF position `lat`, `lon`. */
+export function createGeotaggedImage(lat: number, lon: number): Sharp {
+  const toRationals = (degrees: number) => `${Math.round(Math.abs(degrees) * 1e4)}/10000 0/1 0/1`;
+  return createImage().withExif({
+    IFD3: {
+      GPSLatitudeRef: lat < 0 ? 'S' : 'N',
+      GPSLatitude: toRationals(lat),
+      GPSLongitudeRef: lon < 0 ? 'W' : 'E',
+      GPSLongitude: toRationals(lon),
+    },
+  });
+}

@@ -48,8 +48,8 @@ export const identify = {
       '{{name}} is in {{format}} format, which can’t be opened here. Save it as a JPEG and try again.',
     tooSmall: '{{name}} is too small. A photo needs at least {{minPixels}} pixels on each side.',
     tooLarge: '{{name}} is too large. A photo can be up to {{maxMegabytes}} MB.',
-    overLimit_one: 'There was no room for {{count}} more file.',
-    overLimit_other: 'There was no room for {{count}} more files.',
+    overLimit_one: 'The limit is {{max}} photos, so {{count}} more file wasn’t added.',
+    overLimit_other: 'The limit is {{max}} photos, so {{count}} more files weren’t added.',
   },
   crop: {
     hint: 'Pinch and drag until the animal fills the frame.',
@@ -66,12 +66,10 @@ export const identify = {
     missingHint: 'It has been identified or removed.',
   },
   strip: {
-    waiting_one: '{{count}} identification waiting',
-    waiting_other: '{{count}} identifications waiting',
-    unread_one: '{{count}} new result',
-    unread_other: '{{count}} new results',
-    failed_one: '{{count}} failed identification',
-    failed_other: '{{count}} failed identifications',
+    summary: 'Identifications: {{counts}}',
+    unread: '{{count}} ready',
+    waiting: '{{count}} queued',
+    failed: '{{count}} failed',
   },
   queue: {
     count: '{{count}} queued',
