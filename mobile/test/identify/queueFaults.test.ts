@@ -16,7 +16,7 @@ import { createImage, createImageFile } from '../support/images';
 const JOB_COUNT = 200;
 const STEP_MS = 2000;
 const MAX_STEP_COUNT = 5000;
-const PROBABILITIES = { killPerStatement: 0.008, serverError: 0.4, disconnect: 0.08, reconnect: 0.2 };
+const PROBABILITIES = { killPerStatement: 0.008, serverError: 0.4, disconnect: 0.15, reconnect: 0.3 };
 
 /** Each photo is the same JPEG followed by one byte that numbers it. */
 function getPhotoNumber(jpeg: Uint8Array): string {

@@ -44,7 +44,7 @@ it('identifies a photo from the camera', async () => {
   await pressButton('Turn on camera');
   await pressButton('Take photo');
   await screen.findByRole('button', { name: 'Crop photo 1' });
-  fireEvent.press(screen.getByLabelText('Identify'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Identify')));
   expect(await screen.findByText('82%')).toBeOnTheScreen();
 });
 

@@ -32,7 +32,7 @@ export function Viewfinder({
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const isLive = permission === 'granted' && !hasFailed;
-  const canAsk = permission === 'undetermined';
+  const isFirstUse = permission === 'undetermined';
 
   const capture = () => {
     if (cameraRef.current) {
@@ -60,9 +60,9 @@ export function Viewfinder({
             {t(hasFailed ? 'identify.camera.unavailable' : 'identify.camera.introTitle')}
           </Text>
           <Text className="mb-2 text-center text-gray-300">
-            {t(canAsk ? 'identify.camera.introHint' : 'identify.camera.libraryHint')}
+            {t(isFirstUse ? 'identify.camera.introHint' : 'identify.camera.libraryHint')}
           </Text>
-          {canAsk && (
+          {permission !== 'granted' && (
             <Button
               icon="camera-outline"
               label={t('identify.camera.enable')}

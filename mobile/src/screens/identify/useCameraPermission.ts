@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 
+import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { subscribeToForeground } from '~/platform/appState';
 import {
   type CameraPermission,
   getCameraPermission,
   requestCameraPermission,
 } from '~/platform/camera';
-import { showErrorToast } from '~/stores/errorMessages';
+import { showPermissionSettings } from '~/stores/permissionSettings';
 
 /** Reads the permission without prompting, and again when the user returns from system settings. */
 export function useCameraPermission() {
@@ -20,8 +21,13 @@ export function useCameraPermission() {
     return subscribeToForeground(refreshPermission);
   }, []);
 
-  const requestPermission = () => {
-    requestCameraPermission().then(setPermission, showErrorToast);
-  };
+  // Android reports an expired one-time grant as denied, although it would prompt again.
+  const { run: requestPermission } = useAsyncAction(async () => {
+    const newPermission = await requestCameraPermission();
+    setPermission(newPermission);
+    if (permission === 'denied' && newPermission === 'denied') {
+      showPermissionSettings();
+    }
+  });
   return { permission, requestPermission };
 }
