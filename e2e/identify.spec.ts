@@ -1,6 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
-import { addPhoto, expectResult, getButton, getTrayPhotos, identifyTray } from './support/identifySteps';
+import {
+  addPhoto,
+  expectResult,
+  getButton,
+  getTrayPhotos,
+  identifyTray,
+} from './support/identifySteps';
 import { test } from './support/standInTest';
 
 test.use({
@@ -25,7 +31,11 @@ test.beforeEach(async ({ page }) => {
   await expect(getButton(page, 'Take photo')).toBeEnabled();
 });
 
-test('acceptance check 1: identifies a photo taken offline after reconnecting', async ({ page, context, standIns }) => {
+test('acceptance check 1: identifies a photo taken offline after reconnecting', async ({
+  page,
+  context,
+  standIns,
+}) => {
   await queuePhotoOffline(page);
   await getButton(page, '1 queued').click();
   await expect(page.getByText('Queued', { exact: true })).toBeVisible();
@@ -48,7 +58,9 @@ test('acceptance check 7: sends the position rounded to the grid', async ({ page
   await takePhoto(page);
   await identifyTray(page);
 
-  expect(await standIns.getRequests('identifyPhotos')).toMatchObject([{ position: { lat: 51.5, lon: -0.2 } }]);
+  expect(await standIns.getRequests('identifyPhotos')).toMatchObject([
+    { position: { lat: 51.5, lon: -0.2 } },
+  ]);
 });
 
 test('stays on Identify after reconnecting if the tray has a photo', async ({ page, context }) => {
@@ -70,7 +82,9 @@ test('stays on another tab after reconnecting', async ({ page, context }) => {
 });
 
 test('sends a job again after a reload interrupted it', async ({ page, standIns }) => {
-  await page.evaluate(() => (globalThis.standInScenario = { identifyPhotos: { delayMs: 600_000 } }));
+  await page.evaluate(
+    () => (globalThis.standInScenario = { identifyPhotos: { delayMs: 600_000 } }),
+  );
   await addPhoto(page);
   await getButton(page, 'Identify').click();
   await expect.poll(() => standIns.getRequests('identifyPhotos')).toHaveLength(1);

@@ -4,33 +4,56 @@ import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 
-import { addPhoto, chooseFiles, createImage, createPhotoFile, getButton, getTrayPhotos, identifyTray } from './support/identifySteps';
+import {
+  addPhoto,
+  chooseFiles,
+  createImage,
+  createPhotoFile,
+  getButton,
+  getTrayPhotos,
+  identifyTray,
+} from './support/identifySteps';
 import { test } from './support/standInTest';
 import { getLatestUploads } from './support/uploads';
 import { getRealDataPath, hasRealData } from '../dev/environment';
 
-/** Of 255. A rotated or mirrored photo differs by several times as much. */
-const MAX_MEAN_DIFFERENCE = 6;
+/** Of 255. It allows for the different CMYK conversions of Chromium and sharp. */
+const MAX_MEAN_DIFFERENCE = 12;
 
 /** Returns a white image whose top left quarter is black. */
 async function createMarkedImage(width: number, height: number): Promise<Sharp> {
   const input = await createImage(width / 2, height / 2, 'black').toBuffer();
-  return sharp(await createImage(width, height, 'white').composite([{ input, left: 0, top: 0 }]).toBuffer());
+  return sharp(
+    await createImage(width, height, 'white')
+      .composite([{ input, left: 0, top: 0 }])
+      .toBuffer(),
+  );
 }
 
 function getLuminanceGrid(image: Buffer | string): Promise<Buffer> {
-  return sharp(image).autoOrient().flatten({ background: 'white' }).resize(16, 16, { fit: 'fill' }).greyscale().raw().toBuffer();
+  return sharp(image)
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .resize(16, 16, { fit: 'fill' })
+    .greyscale()
+    .raw()
+    .toBuffer();
 }
 
-async function expectUploadOf(upload: Buffer, original: Buffer | string, label: string, maxMeanDifference = MAX_MEAN_DIFFERENCE) {
+async function expectUploadMatches(upload: Buffer, original: Buffer | string, label: string) {
   const { format, width, height, exif, icc, xmp, iptc } = await sharp(upload).metadata();
   expect({ format, exif, icc, xmp, iptc }, label).toEqual({ format: 'jpeg' });
   expect(Math.max(width, height), label).toBeLessThanOrEqual(1024);
 
-  const [actual, expected] = await Promise.all([getLuminanceGrid(upload), getLuminanceGrid(original)]);
-  const difference = actual.reduce((sum, value, index) => sum + Math.abs(value - expected[index]), 0);
-  console.log(label, difference / actual.length);
-  expect.soft(difference / actual.length, label).toBeLessThan(maxMeanDifference);
+  const [actual, expected] = await Promise.all([
+    getLuminanceGrid(upload),
+    getLuminanceGrid(original),
+  ]);
+  const difference = actual.reduce(
+    (sum, value, index) => sum + Math.abs(value - expected[index]),
+    0,
+  );
+  expect(difference / actual.length, label).toBeLessThan(MAX_MEAN_DIFFERENCE);
 }
 
 /** Moves one finger along each path, from its first point to its second. */
@@ -64,16 +87,23 @@ async function getExpectedRefusal(filePath: string): Promise<string | undefined>
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-for (const orientations of [[1, 2, 3, 4], [5, 6, 7, 8]]) {
+for (const orientations of [
+  [1, 2, 3, 4],
+  [5, 6, 7, 8],
+]) {
   test(`uploads the EXIF orientations ${orientations.join(', ')} upright`, async ({ page }) => {
     const image = await createMarkedImage(1600, 1200);
-    const files = await Promise.all(orientations.map((orientation) => createPhotoFile(image.clone().withMetadata({ orientation }))));
+    const files = await Promise.all(
+      orientations.map((orientation) =>
+        createPhotoFile(image.clone().withMetadata({ orientation })),
+      ),
+    );
     await chooseFiles(page, files);
     await identifyTray(page);
 
     const uploads = await getLatestUploads(page);
     for (const [index, { buffer }] of files.entries()) {
-      await expectUploadOf(uploads[index], buffer, `orientation ${orientations[index]}`);
+      await expectUploadMatches(uploads[index], buffer, `orientation ${orientations[index]}`);
     }
   });
 }
@@ -83,7 +113,7 @@ test('uploads transparency as white', async ({ page }) => {
   await identifyTray(page);
 
   const [upload] = await getLatestUploads(page);
-  await expectUploadOf(upload, await createImage(300, 300, 'white').toBuffer(), 'upload');
+  await expectUploadMatches(upload, await createImage(300, 300, 'white').toBuffer(), 'upload');
 });
 
 test('keeps the photo of a selection that includes a document', async ({ page }) => {
@@ -101,14 +131,17 @@ test.describe('on a touch screen', () => {
     await addPhoto(page, await createMarkedImage(2000, 2000));
     await getButton(page, 'Crop photo 1').click();
     await expect(page.getByLabel('Crop frame')).toBeVisible();
-    await moveFingers(page, [[175, 380, 40, 380], [215, 380, 350, 380]]);
+    await moveFingers(page, [
+      [175, 380, 40, 380],
+      [215, 380, 350, 380],
+    ]);
     await moveFingers(page, [[20, 150, 380, 600]]);
     await moveFingers(page, [[20, 150, 380, 600]]);
     await getButton(page, 'Use crop').click();
     await identifyTray(page);
 
     const [upload] = await getLatestUploads(page);
-    await expectUploadOf(upload, await createImage(300, 300, 'black').toBuffer(), 'upload');
+    await expectUploadMatches(upload, await createImage(300, 300, 'black').toBuffer(), 'upload');
   });
 });
 
@@ -118,7 +151,9 @@ test.describe('real photo formats', () => {
   test('uploads each file upright, or refuses it with its reason', async ({ page }) => {
     test.slow();
     const directory = getRealDataPath('photos/formats');
-    const filePaths = readdirSync(directory).filter((fileName) => fileName !== 'labels.csv').map((fileName) => path.join(directory, fileName));
+    const filePaths = readdirSync(directory)
+      .filter((fileName) => fileName !== 'labels.csv')
+      .map((fileName) => path.join(directory, fileName));
     expect(filePaths).not.toEqual([]);
 
     while (filePaths.length > 0) {
@@ -137,7 +172,7 @@ test.describe('real photo formats', () => {
       await identifyTray(page);
       const uploads = await getLatestUploads(page);
       for (const [index, filePath] of acceptedPaths.entries()) {
-        await expectUploadOf(uploads[index], filePath, path.basename(filePath));
+        await expectUploadMatches(uploads[index], filePath, path.basename(filePath));
       }
       await page.goBack();
     }

@@ -19,5 +19,7 @@ test('names a real photo with the real backend and keeps it in the Dex', async (
   await saveResult(page);
   await page.reload();
 
-  await expect(page.getByTestId('dex-list').getByRole('button')).toHaveText([/Monarch.*Danaus plexippus/]);
+  await expect(page.getByTestId('dex-list').getByRole('button')).toHaveText([
+    /Monarch.*Danaus plexippus/,
+  ]);
 });

@@ -66,7 +66,9 @@ export function describeRejections(rejections: PhotoRejection[]): string[] {
         }),
   );
   if (overLimitCount > 0) {
-    messages.push(t('identify.rejections.overLimit', { count: overLimitCount, max: MAX_PHOTOS_PER_JOB }));
+    messages.push(
+      t('identify.rejections.overLimit', { count: overLimitCount, max: MAX_PHOTOS_PER_JOB }),
+    );
   }
   return messages;
 }

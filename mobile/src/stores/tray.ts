@@ -55,7 +55,11 @@ export function addFilesToTray(files: ImageFile[]): Promise<ImportResult> {
     useTrayStore.setState({ isImporting: true, rejections: [] });
     try {
       const maxCount = MAX_PHOTOS_PER_JOB - (await loadTrayPhotos()).length;
-      const result = await importPhotos(files, { maxCount, linkPhoto: appendTrayPhoto, wipeSignal });
+      const result = await importPhotos(files, {
+        maxCount,
+        linkPhoto: appendTrayPhoto,
+        wipeSignal,
+      });
       useTrayStore.setState({ rejections: result.rejections });
       return result;
     } finally {

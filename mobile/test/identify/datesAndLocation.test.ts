@@ -1,4 +1,8 @@
-import { getCurrentPositionAsync, getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
 import { toCalendarDate } from '~/lib/wallClock';
 import { loadEntryForm } from '~/stores/entryForm';
@@ -75,7 +79,10 @@ describe('with location on', () => {
   beforeEach(() => setLocationEnabled(true));
 
   it('stores only the rounded position of a camera photo', async () => {
-    expect(await loadJob(await createCameraJob())).toMatchObject({ position: LONDON, photos: [{ position: LONDON }] });
+    expect(await loadJob(await createCameraJob())).toMatchObject({
+      position: LONDON,
+      photos: [{ position: LONDON }],
+    });
   });
 
   it('reads the position when the photo is taken, not when it is sent', async () => {

@@ -33,7 +33,11 @@ it('stores a 12-megapixel photo at its full size', () => {
 
 it('keeps a crop inside the image and at least 224 px after any gestures', () => {
   const delta = double({ min: -5000, max: 5000, noNaN: true });
-  const gesture = record({ factor: double({ min: 0.1, max: 10, noNaN: true }), x: delta, y: delta });
+  const gesture = record({
+    factor: double({ min: 0.1, max: 10, noNaN: true }),
+    x: delta,
+    y: delta,
+  });
   assert(
     property(imageSize, array(gesture), (image, gestures) => {
       const movedCrop = gestures.reduce(
@@ -50,5 +54,10 @@ it('keeps a crop inside the image and at least 224 px after any gestures', () =>
 
 it('zooms around the focus of a pinch', () => {
   const image = { width: 1000, height: 1000 };
-  expect(zoomCrop(getLargestCrop(image), image, 2, 1, 0)).toEqual({ x: 500, y: 0, width: 500, height: 500 });
+  expect(zoomCrop(getLargestCrop(image), image, 2, 1, 0)).toEqual({
+    x: 500,
+    y: 0,
+    width: 500,
+    height: 500,
+  });
 });

@@ -3,18 +3,24 @@ import { File, Paths } from 'expo-file-system';
 import { writeDatabase } from '~/db/database';
 import { insertPhoto } from '~/db/photos';
 import { appendTrayPhoto } from '~/db/tray';
+import { readImageMetadata } from '~/lib/imageMetadata';
 import { getPhotoFileName } from '~/lib/photo';
 import { listPhotoFileNames, readPhotoFile, writePhotoFile } from '~/platform/photoFiles';
 import { describeRejections } from '~/stores/imageChecks';
 import { loadJob } from '~/stores/jobs';
 import { importPhotos, releasePhotos, sweepPhotoStore, withPhotoStoreLock } from '~/stores/photos';
 import { dismissToast, pressToastAction } from '~/stores/toast';
-import { addFilesToTray, loadTrayPhotos, removeTrayPhoto, returnJobToTray, submitTray } from '~/stores/tray';
+import {
+  addFilesToTray,
+  loadTrayPhotos,
+  removeTrayPhoto,
+  returnJobToTray,
+  submitTray,
+} from '~/stores/tray';
 import { abortWorkInFlight } from '~/stores/wipeSignal';
 
 import { createGeotaggedImage, createImage, createImageFile, sharp } from '../support/images';
 import { addTrayPhoto, createQueuedJob, waitUntil } from '../support/jobs';
-import { readImageMetadata } from '~/lib/imageMetadata';
 
 const PDF = Buffer.from('%PDF-1.7\n1 0 obj\n<<>>\nendobj\n');
 const HEIC_HEADER = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
@@ -118,7 +124,10 @@ describe('the tray', () => {
 
   it('makes one Job when it is submitted twice', async () => {
     await addTrayPhoto();
-    expect(await Promise.all([submitTray(), submitTray()])).toEqual([expect.any(String), undefined]);
+    expect(await Promise.all([submitTray(), submitTray()])).toEqual([
+      expect.any(String),
+      undefined,
+    ]);
   });
 
   it('restores a removed photo on Undo', async () => {
@@ -195,7 +204,13 @@ describe('cleanup', () => {
   });
 
   it('does not sweep a file whose row a task with the lock has yet to insert', async () => {
-    const photo = { id: 'restored', takenAt: '2026-01-01T12:00:00', width: 1, height: 1, position: null };
+    const photo = {
+      id: 'restored',
+      takenAt: '2026-01-01T12:00:00',
+      width: 1,
+      height: 1,
+      position: null,
+    };
     let sweep: Promise<void> | undefined;
     await withPhotoStoreLock(async () => {
       await writePhotoFile('restored.jpg', new Uint8Array(1));

@@ -79,12 +79,18 @@ describe('retries', () => {
     { reason: 'network' },
     { reason: 'invalidResponse' },
   ])('follow the failure %j', async (failure) => {
-    expect(await loadJob(await createFailedAttempt(failure))).toMatchObject({ status: 'queued', attempts: 1 });
+    expect(await loadJob(await createFailedAttempt(failure))).toMatchObject({
+      status: 'queued',
+      attempts: 1,
+    });
   });
 
   it('do not follow a 4xx rejection, whose text is kept', async () => {
     const jobId = await createFailedAttempt({ status: 422, message: 'Photo 1 is damaged' });
-    expect(await loadJob(jobId)).toMatchObject({ status: 'failed', errorMessage: 'Photo 1 is damaged' });
+    expect(await loadJob(jobId)).toMatchObject({
+      status: 'failed',
+      errorMessage: 'Photo 1 is damaged',
+    });
   });
 
   it('wait for a Retry-After period that is longer than the backoff', async () => {
@@ -93,7 +99,11 @@ describe('retries', () => {
   });
 
   it('are not used up while the model is loading', async () => {
-    const jobId = await createFailedAttempt({ status: 503, code: MODEL_LOADING_CODE, retryAfterMs: 5000 });
+    const jobId = await createFailedAttempt({
+      status: 503,
+      code: MODEL_LOADING_CODE,
+      retryAfterMs: 5000,
+    });
     for (let sendCount = 0; sendCount < 5; sendCount++) {
       expect(await sendWhenDue(jobId)).toBe(5000);
     }
@@ -213,7 +223,10 @@ it('changes neither the Entry nor its photos when a re-identification is discard
   await cacheTaxon(RED_FOX);
   const form = (await loadEntryForm({ jobId: await createQueuedJob(), taxonId: RED_FOX.id }))!;
   await saveEntryForm(form, form.baseValues);
-  const readState = async () => [await readDatabase((db) => findEntry(db, form.entryId)), await listPhotoFileNames()];
+  const readState = async () => [
+    await readDatabase((db) => findEntry(db, form.entryId)),
+    await listPhotoFileNames(),
+  ];
   const expectedState = await readState();
 
   const jobId = await enqueueReidentification(form.entryId);

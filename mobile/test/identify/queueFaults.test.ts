@@ -16,7 +16,12 @@ import { createImage, createImageFile } from '../support/images';
 const JOB_COUNT = 200;
 const STEP_MS = 2000;
 const MAX_STEP_COUNT = 5000;
-const PROBABILITIES = { killPerStatement: 0.008, serverError: 0.4, disconnect: 0.15, reconnect: 0.3 };
+const PROBABILITIES = {
+  killPerStatement: 0.008,
+  serverError: 0.4,
+  disconnect: 0.15,
+  reconnect: 0.3,
+};
 
 /** Each photo is the same JPEG followed by one byte that numbers it. */
 function getPhotoNumber(jpeg: Uint8Array): string {
@@ -42,7 +47,10 @@ async function runSimulation(seed: number) {
   // The response names the uploaded photo in its `model` field.
   async function identifyPhotos({ photos }: { photos: UploadPart[] }, signal: AbortSignal) {
     const model = getPhotoNumber(await new File(getImageUri(photos[0]!)).bytes());
-    const doneRows = await connection.query("SELECT 1 FROM jobs WHERE response_json ->> 'model' = ?", [model]);
+    const doneRows = await connection.query(
+      "SELECT 1 FROM jobs WHERE response_json ->> 'model' = ?",
+      [model],
+    );
     resentPhotoNumbers.push(...doneRows.map(() => model));
     await new Promise((resolve) => setTimeout(resolve, getRandom() * 2 * STEP_MS));
     if (signal.aborted) {
@@ -65,7 +73,9 @@ async function runSimulation(seed: number) {
     const jobs: JobSummary[] = await stores.loadJobSummaries();
     if (jobs.length < JOB_COUNT) {
       if ((await stores.loadTrayPhotos()).length === 0) {
-        await stores.addFilesToTray([await createImageFile(Buffer.concat([jpeg, Buffer.of(jobs.length)]))]);
+        await stores.addFilesToTray([
+          await createImageFile(Buffer.concat([jpeg, Buffer.of(jobs.length)])),
+        ]);
       }
       acknowledgedJobIds.push(await stores.submitTray());
     }
@@ -104,11 +114,15 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
 afterEach(() => jest.useRealTimers());
 
 it('neither loses nor doubles any of 200 Jobs under disconnects, 5xx replies and kills', async () => {
-  const { jobs, acknowledgedJobIds, resentPhotoNumbers, faultCounts } = await runSimulation(Number(process.env.SEED ?? 1));
+  const { jobs, acknowledgedJobIds, resentPhotoNumbers, faultCounts } = await runSimulation(
+    Number(process.env.SEED ?? 1),
+  );
   console.log(faultCounts);
   const expectedNumbers = Array.from({ length: JOB_COUNT }, (_value, index) => String(index));
   const storedNumbers = await Promise.all(
-    jobs.flatMap((job) => job.photos).map(async ({ id }) => getPhotoNumber((await readPhotoFile(getPhotoFileName(id, 'full')))!)),
+    jobs
+      .flatMap((job) => job.photos)
+      .map(async ({ id }) => getPhotoNumber((await readPhotoFile(getPhotoFileName(id, 'full')))!)),
   );
 
   expect(Math.min(...Object.values(faultCounts))).toBeGreaterThan(20);

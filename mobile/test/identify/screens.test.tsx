@@ -64,7 +64,9 @@ it('crops with the buttons alone', async () => {
     await pressButton(name);
   }
   await screen.findByRole('button', { name: 'Crop photo 1' });
-  expect(await loadTrayPhotos()).toMatchObject([{ crop: { x: 200, y: 0, width: 400, height: 400 } }]);
+  expect(await loadTrayPhotos()).toMatchObject([
+    { crop: { x: 200, y: 0, width: 400, height: 400 } },
+  ]);
 });
 
 it('shows a placeholder for a photo whose file is missing', async () => {

@@ -20,7 +20,11 @@ async function getUploadMetadata(image = createImage(), crop: CroppedPhoto['crop
 }
 
 it('is a JPEG of at most 1024 px', async () => {
-  expect(await getUploadMetadata(createImage(1200, 1600).png())).toMatchObject({ format: 'jpeg', width: 768, height: 1024 });
+  expect(await getUploadMetadata(createImage(1200, 1600).png())).toMatchObject({
+    format: 'jpeg',
+    width: 768,
+    height: 1024,
+  });
 });
 
 it('does not enlarge a small photo', async () => {
@@ -29,7 +33,10 @@ it('does not enlarge a small photo', async () => {
 
 it('applies the crop before the downscale', async () => {
   const crop = { x: 1100, y: 0, width: 900, height: 900 };
-  expect(await getUploadMetadata(createImage(2048, 1024), crop)).toMatchObject({ width: 900, height: 900 });
+  expect(await getUploadMetadata(createImage(2048, 1024), crop)).toMatchObject({
+    width: 900,
+    height: 900,
+  });
 });
 
 it('has no metadata, not even that of the encoder', async () => {

@@ -8,7 +8,14 @@ const DEVICE_MODULES = ['appState', 'imageFiles', 'location', 'network', 'photoF
   (name) => `~/platform/${name}`,
 );
 /** These hold no app state, and are slow to load again. */
-const LIBRARY_MODULES = ['@spoorbook/contract', 'date-fns', 'exifreader', 'i18next', 'zod', 'zustand'];
+const LIBRARY_MODULES = [
+  '@spoorbook/contract',
+  'date-fns',
+  'exifreader',
+  'i18next',
+  'zod',
+  'zustand',
+];
 const STORE_MODULES = ['apiClients', 'identifyServices', 'jobs', 'network', 'tray'];
 
 /** Returns the file unchanged, and without sharp's threads, so that a seed repeats a run exactly. */
