@@ -11,10 +11,12 @@ test.skip(!hasRealData(), 'REAL_DATA_DIRECTORY is not set');
 
 test('names a real photo with the real backend and keeps it in the Dex', async ({ page }) => {
   const directory = getRealDataPath('photos/animals');
-  const fileName = readdirSync(directory).find((name) => name.startsWith('danaus-plexippus'));
+  const filePaths = readdirSync(directory)
+    .filter((name) => name.startsWith('danaus-plexippus'))
+    .map((name) => path.join(directory, name));
 
   await page.goto('/');
-  await chooseFiles(page, path.join(directory, fileName!));
+  await chooseFiles(page, filePaths);
   await identifyTray(page);
   await saveResult(page);
   await page.reload();

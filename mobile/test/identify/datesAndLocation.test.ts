@@ -14,6 +14,7 @@ import { addCameraPhotoToTray, submitTray } from '~/stores/tray';
 
 import { createGeotaggedImage, createImage, createImageFile } from '../support/images';
 import { addTrayPhoto, createQueuedJob } from '../support/jobs';
+import { requireValue } from '../support/requireValue';
 import { getRequests } from '../support/standIns';
 
 const LONDON = { lat: 51.5, lon: -0.2 };
@@ -25,7 +26,7 @@ function createDatedImage(DateTimeOriginal: string, OffsetTimeOriginal = '+00:00
 
 async function createCameraJob(): Promise<string> {
   await addCameraPhotoToTray(await createImageFile());
-  return (await submitTray())!;
+  return requireValue(await submitTray());
 }
 
 async function getSentPosition() {

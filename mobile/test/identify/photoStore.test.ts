@@ -21,6 +21,7 @@ import { abortWorkInFlight } from '~/stores/wipeSignal';
 
 import { createGeotaggedImage, createImage, createImageFile, sharp } from '../support/images';
 import { addTrayPhoto, createQueuedJob, waitUntil } from '../support/jobs';
+import { requireValue } from '../support/requireValue';
 
 const PDF = Buffer.from('%PDF-1.7\n1 0 obj\n<<>>\nendobj\n');
 const HEIC_HEADER = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
@@ -40,7 +41,10 @@ describe('the stored copy', () => {
   it('has no GPS position', async () => {
     const { id } = await addTrayPhoto(createGeotaggedImage(51.5237, -0.1585));
     const bytes = await readPhotoFile(getPhotoFileName(id, 'full'));
-    expect(readImageMetadata(bytes!.buffer)).toMatchObject({ format: 'JPEG', position: null });
+    expect(readImageMetadata(requireValue(bytes).buffer)).toMatchObject({
+      format: 'JPEG',
+      position: null,
+    });
   });
 
   it('is upright', async () => {
@@ -51,7 +55,7 @@ describe('the stored copy', () => {
   it.each(['png', 'webp'] as const)('is white where a %s was transparent', async (format) => {
     const { id } = await addTrayPhoto(createImage(300, 300, 'transparent').toFormat(format));
     const bytes = await readPhotoFile(getPhotoFileName(id, 'full'));
-    const { channels } = await sharp(Buffer.from(bytes!)).stats();
+    const { channels } = await sharp(Buffer.from(requireValue(bytes))).stats();
     expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
   });
 });
@@ -148,8 +152,8 @@ describe('the tray', () => {
   it('does not take back the photos of a Job when it is full', async () => {
     const job = await loadJob(await createQueuedJob());
     await addFilesToTray(await createImageFiles(5));
-    expect(await returnJobToTray(job!)).toBe(false);
-    expect(await loadJob(job!.id)).toEqual(job);
+    expect(await returnJobToTray(requireValue(job))).toBe(false);
+    expect(await loadJob(requireValue(job).id)).toEqual(job);
   });
 });
 

@@ -15,6 +15,7 @@ import { cacheTaxon } from '~/stores/taxonSearch';
 import { createIdentifyResponse } from '../../../dev/stand-ins/identifyApi';
 import { RED_FOX } from '../../../dev/stand-ins/taxa';
 import { createQueuedJob, waitForStatus, waitUntil } from '../support/jobs';
+import { requireValue } from '../support/requireValue';
 import { getRequests, setScenario } from '../support/standIns';
 
 let stopScheduler: (() => void) | undefined;
@@ -29,7 +30,7 @@ function getRequestCount(): number {
 
 /** Advances the clock until the Job is due and sends it. Returns the delay. */
 async function sendWhenDue(jobId: string): Promise<number> {
-  const delayMs = Math.max((await loadJob(jobId))!.nextAttemptAt - Date.now(), 0);
+  const delayMs = Math.max(requireValue(await loadJob(jobId)).nextAttemptAt - Date.now(), 0);
   jest.advanceTimersByTime(delayMs);
   await sendDueJobs();
   return delayMs;
@@ -221,7 +222,9 @@ describe('the scheduler', () => {
 
 it('changes neither the Entry nor its photos when a re-identification is discarded', async () => {
   await cacheTaxon(RED_FOX);
-  const form = (await loadEntryForm({ jobId: await createQueuedJob(), taxonId: RED_FOX.id }))!;
+  const form = requireValue(
+    await loadEntryForm({ jobId: await createQueuedJob(), taxonId: RED_FOX.id }),
+  );
   await saveEntryForm(form, form.baseValues);
   const readState = async () => [
     await readDatabase((db) => findEntry(db, form.entryId)),

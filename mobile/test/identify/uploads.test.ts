@@ -10,12 +10,13 @@ import { withUploadParts } from '~/stores/uploads';
 
 import { createGeotaggedImage, createImage, sharp } from '../support/images';
 import { addTrayPhoto, createQueuedJob } from '../support/jobs';
+import { requireValue } from '../support/requireValue';
 import { getRequests } from '../support/standIns';
 
 async function getUploadMetadata(image = createImage(), crop: CroppedPhoto['crop'] = null) {
   const photo = await addTrayPhoto(image);
   return withUploadParts([{ ...photo, crop }], async ([part]) =>
-    sharp(Buffer.from(await new File(getImageUri(part!)).bytes())).metadata(),
+    sharp(Buffer.from(await new File(getImageUri(requireValue(part))).bytes())).metadata(),
   );
 }
 
@@ -61,5 +62,8 @@ it('fails a Job whose files are all missing', async () => {
   await deletePhotoFile(getPhotoFileName((await addTrayPhoto()).id, 'full'));
   const jobId = await submitTray();
   await sendDueJobs();
-  expect(await loadJob(jobId!)).toMatchObject({ status: 'failed', errorCode: 'photoUnreadable' });
+  expect(await loadJob(requireValue(jobId))).toMatchObject({
+    status: 'failed',
+    errorCode: 'photoUnreadable',
+  });
 });

@@ -18,6 +18,7 @@ import {
   SAMPLE_TAXA,
   SPRING_PEEPER,
 } from '../../../dev/stand-ins/taxa';
+import { requireValue } from '../support/requireValue';
 
 function summarizeVerdict(...photos: Parameters<typeof createIdentifyResponse>) {
   const { kind, answer, alternatives, hasDisagreement } = getVerdict(
@@ -163,7 +164,7 @@ describe('several photos', () => {
         const total = values.reduce((sum, value) => sum + 2 ** value, 0);
         const scores = SAMPLE_TAXA.map((taxon, index): [typeof taxon, number] => [
           taxon,
-          2 ** values[index]! / total,
+          2 ** requireValue(values[index]) / total,
         ]);
         expect(summarizeVerdict(scores, scores)).toEqual(summarizeVerdict(scores));
       }),

@@ -7,18 +7,19 @@ import { loadJob } from '~/stores/jobs';
 import { addFilesToTray, submitTray } from '~/stores/tray';
 
 import { createImage, createImageFile } from './images';
+import { requireValue } from './requireValue';
 
 const POLL_INTERVAL_MS = 10;
 const MAX_POLL_COUNT = 2000;
 
 export async function addTrayPhoto(image: Sharp | Buffer = createImage()) {
   const { photos } = await addFilesToTray([await createImageFile(image)]);
-  return photos[0]!;
+  return requireValue(photos[0]);
 }
 
 export async function createQueuedJob(image?: Sharp): Promise<string> {
   await addTrayPhoto(image);
-  return (await submitTray())!;
+  return requireValue(await submitTray());
 }
 
 /** Polls in real time, also while Jest's timers are fake. */
