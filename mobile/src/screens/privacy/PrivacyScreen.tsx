@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '~/components/ui/MenuRow';
@@ -6,7 +6,8 @@ import { ScrollScreen } from '~/components/ui/ScrollScreen';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import type { ScreenProps } from '~/navigation/routes';
 import { restoreFromExport } from '~/stores/restore';
-import { deleteEverything } from '~/stores/wipe';
+import { useTransferStore } from '~/stores/transfer';
+import { clearWipeConfirmation, deleteEverything } from '~/stores/wipe';
 
 import { DataPractices } from './DataPractices';
 import { ExportCard } from './ExportCard';
@@ -17,6 +18,7 @@ export function PrivacyScreen({ navigation, route }: ScreenProps<'Privacy'>) {
   const { t } = useTranslation();
   const [isWipeSheetOpen, setIsWipeSheetOpen] = useState(false);
   const [wipeCount, setWipeCount] = useState(0);
+  const isTransferRunning = useTransferStore((state) => state.status === 'running');
   const restore = useAsyncAction(restoreFromExport);
   const wipe = useAsyncAction(async () => {
     // Only this route keeps its key, so every other screen is unmounted along with its state.
@@ -30,6 +32,9 @@ export function PrivacyScreen({ navigation, route }: ScreenProps<'Privacy'>) {
     await deleteEverything().finally(() => setIsWipeSheetOpen(false));
     setWipeCount((count) => count + 1);
   });
+
+  // The confirmation stops being true once the user restores, or leaves and makes new data.
+  useEffect(() => clearWipeConfirmation, [isTransferRunning]);
 
   return (
     <>
