@@ -6,11 +6,13 @@ CREATE TABLE taxon_search_names (
   search_text text COLLATE "C" NOT NULL,
   -- A copy of taxa.prominence, for the partial indexes.
   prominence smallint NOT NULL,
+  -- False for synonyms and vernaculars, which a search result does not show.
+  is_displayed boolean NOT NULL DEFAULT false,
   PRIMARY KEY (taxon_key, search_text)
 );
 CREATE INDEX taxon_search_names_text_index ON taxon_search_names (search_text);
 CREATE INDEX taxon_search_names_starter_index ON taxon_search_names (taxon_key)
-  INCLUDE (search_text, prominence) WHERE prominence <= 4;
+  INCLUDE (search_text, prominence, is_displayed) WHERE prominence <= 4;
 CREATE INDEX taxon_search_names_observed_index ON taxon_search_names
   USING gin (search_text gin_trgm_ops) WHERE prominence = 5;
 CREATE INDEX taxon_search_names_other_index ON taxon_search_names

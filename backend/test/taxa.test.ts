@@ -26,6 +26,7 @@ beforeAll(async () => {
     for (const species of IMPORTED_SPECIES) {
       catalogue.updateTaxon(catalogue.addTaxon({ ...species, rank: 'species', parent }), species);
     }
+    catalogue.addVernacularName('Fire Fox', catalogue.listByName('species', 'Ailurus fulgens')[0]);
     await catalogue.save(client);
   });
 });
@@ -91,6 +92,15 @@ describe('GET /taxa?q=', () => {
 
     expect(names.slice(0, 2).sort()).toEqual(['American Robin', 'European Robin']);
     expect(names).toContain('Robin');
+  });
+
+  it('lists matches of the displayed name before matches of a vernacular', async () => {
+    const names = await searchCommonNames('fox');
+
+    expect(names.filter((name) => name === 'Red Panda' || name === 'Fennec Fox')).toEqual([
+      'Fennec Fox',
+      'Red Panda',
+    ]);
   });
 
   it('lists commonly observed species before other imported ones', async () => {

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { type CatalogueTaxon, getCatalogueState, type TaxonReference } from './catalogue';
+import { type CatalogueTaxon, type TaxonReference } from './catalogue';
 import { queryStagedRows } from './copyRows';
 import { refreshRecordRollups } from './recordRollups';
 import { mergeTaxa } from './taxonMerges';
@@ -69,12 +69,16 @@ async function removeSupersededReferences(client: pg.ClientBase): Promise<void> 
     WHERE synonym.scientific_name = taxa.scientific_name`);
 }
 
-/** Writes `changes` and returns the catalogue's revision, which increases if any taxon changed. */
+/** Writes `changes`, and increments the catalogue's revision if any taxon changed. */
 export async function saveCatalogueChanges(
   client: pg.ClientBase,
   { taxa, aliases, synonyms, vernacularNames, merges }: CatalogueChanges,
   lastKey: number,
-): Promise<number> {
+): Promise<void> {
+  const hasTaxonChanges = taxa.size + aliases.size + synonyms.size + merges.size > 0;
+  if (!hasTaxonChanges && vernacularNames.length === 0) {
+    return;
+  }
   await upsertTaxa(client, [...taxa]);
   await queryStagedRows(
     client,
@@ -90,17 +94,13 @@ export async function saveCatalogueChanges(
     `INSERT INTO taxon_synonyms SELECT * FROM staged
      ON CONFLICT (scientific_name) DO UPDATE SET taxon_key = excluded.taxon_key`,
   );
-  const searchNames = [...[...taxa].flatMap(listOwnNames), ...synonyms, ...vernacularNames];
-  await addSearchNames(client, searchNames);
+  await addSearchNames(client, [...taxa].flatMap(listOwnNames), [...synonyms, ...vernacularNames]);
   await mergeTaxa(client, merges);
-  if (searchNames.length > 0) {
-    await refreshSearchIndex(client);
-  }
-  if (taxa.size + aliases.size + synonyms.size + merges.size > 0) {
+  await refreshSearchIndex(client);
+  if (hasTaxonChanges) {
     await removeSupersededReferences(client);
     await refreshRecordRollups(client);
     await client.query(`SELECT setval('taxa_taxon_key_seq', $1)`, [lastKey]);
     await client.query('UPDATE catalogue_state SET revision = revision + 1');
   }
-  return (await getCatalogueState(client)).revision;
 }

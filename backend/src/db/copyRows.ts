@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import type pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 
-export type CopyRow = readonly (string | number | bigint | boolean | null)[];
+type CopyRow = readonly (string | number | bigint | boolean | null)[];
 type CopyBatches = AsyncIterable<readonly CopyRow[]> | Iterable<readonly CopyRow[]>;
 
 const BATCH_ROW_COUNT = 1000;
@@ -55,9 +55,7 @@ export async function queryStagedRows(
   rows: readonly CopyRow[],
   sql: string,
 ): Promise<void> {
-  if (rows.length > 0) {
-    await client.query(`CREATE TEMPORARY TABLE staged (${columnDefinitions})`);
-    await copyRows(client, 'staged', splitIntoBatches(rows));
-    await client.query(`ANALYZE staged; ${sql}; DROP TABLE staged`);
-  }
+  await client.query(`CREATE TEMPORARY TABLE staged (${columnDefinitions})`);
+  await copyRows(client, 'staged', splitIntoBatches(rows));
+  await client.query(`ANALYZE staged; ${sql}; DROP TABLE staged`);
 }

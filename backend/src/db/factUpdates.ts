@@ -72,14 +72,22 @@ export async function refreshConservationStatus(db: Queryable): Promise<void> {
     UPDATE catalogue_state SET revision = revision + 1 WHERE EXISTS (SELECT FROM changed)`);
 }
 
-/** Replaces what the sources of `facts` state about their taxa. Existing facts keep their ids. */
+/** Replaces what `source` states about each of the given taxa. Existing facts keep their ids. */
 export async function saveImportedFacts(
   client: pg.ClientBase,
-  facts: SourcedFact[],
+  source: string,
+  factsByTaxonKey: ReadonlyMap<number, SourcedFact[]>,
 ): Promise<void> {
+  const keysWithoutFacts = [...factsByTaxonKey].flatMap(([key, facts]) =>
+    facts.length === 0 ? key : [],
+  );
+  await client.query('DELETE FROM facts WHERE source = $1 AND taxon_key = ANY($2)', [
+    source,
+    keysWithoutFacts,
+  ]);
   await queryStagedFacts(
     client,
-    facts,
+    [...factsByTaxonKey.values()].flat(),
     `DELETE FROM facts
      WHERE (taxon_key, source) IN (SELECT taxon_key, source FROM staged) AND ${IS_NOT_STAGED_SQL};
      ${getUpsertSql(false)}`,

@@ -4,12 +4,14 @@ import type { Queryable } from './pool';
 
 /** Resolves a current or former public id to the taxon's internal key. */
 export async function findTaxonKey(db: Queryable, taxonId: string): Promise<number | undefined> {
-  const { rows } = await db.query<{ taxon_key: number }>(
-    `SELECT taxon_key FROM taxa WHERE id = $1
-     UNION ALL
-     SELECT taxon_key FROM taxon_aliases WHERE alias_id = $1`,
-    [taxonId],
-  );
+  const { rows } = await db.query<{ taxon_key: number }>({
+    name: 'find-taxon-key',
+    text: `
+      SELECT taxon_key FROM taxa WHERE id = $1
+      UNION ALL
+      SELECT taxon_key FROM taxon_aliases WHERE alias_id = $1`,
+    values: [taxonId],
+  });
   return rows[0]?.taxon_key;
 }
 

@@ -10,7 +10,7 @@ import { IMPORTERS } from './registry';
 const UNKNOWN_FORMAT_MESSAGE =
   'no supported format found; docs/data-sources.md lists the formats and their required columns';
 
-export interface PlannedImport {
+interface PlannedImport {
   fileName: string;
   importer: Importer;
   task: ImportTask;

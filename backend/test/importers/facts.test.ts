@@ -181,7 +181,13 @@ describe('all sources', () => {
   it('removes a status that a new release withdraws', async () => {
     await importFiles({ table: formatMammalDiversity({}) });
 
-    await importFiles({ table: formatMammalDiversity({ iucnStatus: '' }) });
+    await importFiles({
+      table: formatMammalDiversity({
+        iucnStatus: '',
+        countryDistribution: '',
+        continentDistribution: '',
+      }),
+    });
 
     const { taxon } = await getTaxon(RED_FOX_ID);
     expect(taxon).toMatchObject({ conservationCategory: null, statusSource: null });

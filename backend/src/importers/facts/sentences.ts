@@ -62,6 +62,7 @@ function describeSquamateBrood(offspringCount: number): string {
 }
 
 interface BreedingTraits {
+  /** In lower case, as is `orderName`. */
   className: string;
   orderName: string;
   offspringCount: number | undefined;
@@ -71,9 +72,7 @@ interface BreedingTraits {
 
 /** Describes the breeding of a bird, mammal or reptile. Returns undefined for other classes. */
 export function describeBreeding(traits: BreedingTraits): string | undefined {
-  const { offspringCount, gestationDays, incubationDays } = traits;
-  const className = traits.className.toLowerCase();
-  const orderName = traits.orderName.toLowerCase();
+  const { className, orderName, offspringCount, gestationDays, incubationDays } = traits;
   if (orderName === 'squamata') {
     return offspringCount ? describeSquamateBrood(offspringCount) : undefined;
   }

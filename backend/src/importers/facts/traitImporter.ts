@@ -1,6 +1,6 @@
 import { type ConservationCategory, factTopicSchema } from '@spoorbook/contract';
 
-import { createFact, createStatusFact, type FactSourceId } from './factSources';
+import { createFact, createStatusFact, FACT_SOURCES, type FactSourceId } from './factSources';
 import { isKnownError } from './knownErrors';
 import { createSpeciesMatcher, type SpeciesMatch } from './speciesMatcher';
 import { TraitRow } from './traitRow';
@@ -113,7 +113,7 @@ async function importTraits(mapping: TraitMapping, table: Table, context: Import
       );
     }
   }
-  await saveImportedFacts(client, [...factsByTaxonKey.values()].flat());
+  await saveImportedFacts(client, FACT_SOURCES[mapping.sourceId].citation, factsByTaxonKey);
 }
 
 export function createTraitImporter(mapping: TraitMapping): Importer {

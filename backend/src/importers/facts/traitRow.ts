@@ -18,10 +18,14 @@ export class TraitRow {
     return readCell(this.row);
   }
 
-  /** Whether the cell equals one of `values`, ignoring case and a final full stop. */
-  isOneOf(column: string, ...values: string[]): boolean {
-    const text = this.getText(column).normalize('NFKC').toLowerCase().replace(/\.$/, '');
-    return values.some((value) => value.toLowerCase() === text);
+  /** Returns the cell in lower case and without a final full stop. */
+  getCategory(column: string): string {
+    return this.getText(column).normalize('NFKC').toLowerCase().replace(/\.$/, '');
+  }
+
+  isOneOf(column: string, ...categories: string[]): boolean {
+    const cellCategory = this.getCategory(column);
+    return categories.some((category) => category.toLowerCase() === cellCategory);
   }
 
   /** Returns the cell times `factor`. Zero and negative codes such as -999 count as missing. */

@@ -10,7 +10,7 @@ import { readTextChunks } from '../input/text';
 /** Bounds the text that is buffered after a quote that is never closed. */
 const MAX_CHUNKS_PER_ROW = 64;
 
-export interface Dialect {
+interface Dialect {
   delimiter: string;
   /** Whether double quotes can enclose delimiters and line breaks. */
   isQuoted: boolean;
@@ -47,7 +47,7 @@ function isLastRowShort([previousRow, lastRow]: Row[]): boolean {
 }
 
 /** Streams all rows of `file` in batches, including the header and empty rows. */
-export async function* readDelimitedRows(file: InputFile, dialect: Dialect): AsyncGenerator<Row[]> {
+async function* readDelimitedRows(file: InputFile, dialect: Dialect): AsyncGenerator<Row[]> {
   const text = Readable.from(readTextChunks(file, dialect.encoding));
   let rowCount = 0;
   let pendingChunkCount = 0;

@@ -2,7 +2,7 @@ import type { Rank } from '@spoorbook/contract';
 import type pg from 'pg';
 
 import { parseBinomial, raiseSubspecies } from './scientificName';
-import { type CatalogueTaxon, readCatalogue } from '../../db/catalogue';
+import { type CatalogueTaxon, getCatalogueState, readCatalogue } from '../../db/catalogue';
 import { createEmptyChanges, saveCatalogueChanges } from '../../db/catalogueChanges';
 
 interface NewTaxon {
@@ -164,7 +164,8 @@ export class Catalogue {
 
   /** Writes the changes made since the last call. */
   async save(client: pg.ClientBase): Promise<void> {
-    this.revision = await saveCatalogueChanges(client, this.changes, this.lastKey);
+    await saveCatalogueChanges(client, this.changes, this.lastKey);
+    this.revision = (await getCatalogueState(client)).revision;
     this.changes = createEmptyChanges();
     this.lastSavedKey = this.lastKey;
   }

@@ -48,8 +48,8 @@ export const amnioteMapping: TraitMapping = {
     ...getMeasurements(row),
     maxLifespan: getMaxLifespan(row),
     breeding: describeBreeding({
-      className: row.getText('class'),
-      orderName: row.getText('order'),
+      className: row.getCategory('class'),
+      orderName: row.getCategory('order'),
       offspringCount: row.getNumber('litter_or_clutch_size_n'),
       gestationDays: row.getNumber('gestation_d'),
       incubationDays: row.getNumber('incubation_d'),

@@ -26,8 +26,8 @@ export const anAgeMapping: TraitMapping = {
       ? row.getNumber('Maximum longevity (yrs)')
       : undefined,
     breeding: describeBreeding({
-      className: row.getText('Class'),
-      orderName: row.getText('Order'),
+      className: row.getCategory('Class'),
+      orderName: row.getCategory('Order'),
       offspringCount: row.getNumber('Litter/Clutch size'),
       gestationDays: row.getNumber('Gestation/Incubation (days)'),
       incubationDays: row.isOneOf('Class', 'Aves')
