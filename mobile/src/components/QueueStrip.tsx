@@ -26,7 +26,7 @@ export function QueueStrip() {
       role="button"
       aria-label={summary}
       onPress={() => navigation.navigate('Queue')}
-      className="min-h-[44px] flex-row items-center gap-2 bg-emerald-700 px-4 py-1 active:opacity-80"
+      className="min-h-11 flex-row items-center gap-2 bg-emerald-700 px-4 py-1 active:opacity-80"
     >
       <Icon name={counts?.unread ? 'checkmark-circle-outline' : 'time-outline'} color="white" />
       <Text numberOfLines={2} className="flex-1 font-medium text-white">

@@ -22,7 +22,7 @@ function SideButton({ icon, label, onPress, isDisabled = false }: SideButtonProp
       disabled={isDisabled}
       onPress={() => onPress()}
       className={twJoin(
-        'min-h-[56px] flex-1 items-center justify-center gap-0.5 active:opacity-60',
+        'min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60',
         isDisabled && 'opacity-40',
       )}
     >
@@ -51,7 +51,7 @@ export function CaptureControls({
   const navigation = useRootNavigation();
   const waitingCount = useJobCounts()?.waiting ?? 0;
   return (
-    <View className="flex-row items-center bg-black/60 px-2 py-[10px]">
+    <View className="flex-row items-center bg-black/60 px-2 py-2.5">
       <SideButton
         icon="images-outline"
         label={t('identify.camera.library')}

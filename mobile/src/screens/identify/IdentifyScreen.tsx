@@ -101,7 +101,7 @@ export function IdentifyScreen() {
         />
         <Tray photos={photos} isImporting={isImporting} onChoose={choice.run} />
       </ScrollView>
-      <View className="bg-surface px-4 py-[12px]">
+      <View className="bg-surface px-4 py-3">
         <Button
           label={t('identify.submit')}
           icon="scan-outline"

@@ -56,7 +56,7 @@ export function Tray({ photos, isImporting, onChoose }: TrayProps) {
             aria-label={t(isImporting ? 'identify.tray.adding' : 'identify.tray.add')}
             disabled={isImporting}
             onPress={() => onChoose()}
-            className="mt-[8px] h-[88px] w-[88px] items-center justify-center rounded-md border border-dashed border-caption active:bg-inset"
+            className="mt-2 h-[88px] w-[88px] items-center justify-center rounded-md border border-dashed border-caption active:bg-inset"
           >
             {isImporting ? (
               <ActivityIndicator aria-hidden color={palette.accent} />

@@ -33,12 +33,12 @@ export function TrayTile({ photo, number }: { photo: CroppedPhoto; number: numbe
         role="button"
         aria-label={t('identify.tray.crop', { number })}
         onPress={() => navigation.navigate('Crop', { photoId: photo.id })}
-        className="mr-[8px] mt-[8px] h-[88px] w-[88px] overflow-hidden rounded-md bg-inset active:opacity-70"
+        className="mr-2 mt-2 h-[88px] w-[88px] overflow-hidden rounded-md bg-inset active:opacity-70"
       >
         <View style={getPhotoLayout(photo)}>
           <StoredPhoto photoId={photo.id} variant={photo.crop ? 'full' : 'thumbnail'} />
         </View>
-        <View className="absolute bottom-0 left-0 rounded-tr-md bg-black/70 p-[4px]">
+        <View className="absolute bottom-0 left-0 rounded-tr-md bg-black/70 p-1">
           <Icon name="crop-outline" size={14} color="white" />
         </View>
       </Pressable>
@@ -46,9 +46,9 @@ export function TrayTile({ photo, number }: { photo: CroppedPhoto; number: numbe
         role="button"
         aria-label={t('identify.tray.remove', { number })}
         onPress={() => removal.run()}
-        className="absolute right-0 top-0 h-[44px] w-[44px] items-end p-[3px] active:opacity-60"
+        className="absolute right-0 top-0 h-11 w-11 items-end p-[3px] active:opacity-60"
       >
-        <View className="rounded-full border-2 border-surface bg-gray-700 p-[2px]">
+        <View className="rounded-full border-2 border-surface bg-gray-700 p-0.5">
           <Icon name="close" size={16} color="white" />
         </View>
       </Pressable>

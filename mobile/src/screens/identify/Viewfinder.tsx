@@ -45,7 +45,7 @@ export function Viewfinder({
   };
 
   return (
-    <View className="min-h-[240px] grow justify-end overflow-hidden bg-gray-800">
+    <View className="min-h-60 grow justify-end overflow-hidden bg-gray-800">
       {isLive && (
         <CameraPreview
           cameraRef={cameraRef}

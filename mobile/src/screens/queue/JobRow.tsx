@@ -62,10 +62,10 @@ export function JobRow({ job }: { job: JobSummary }) {
       <Pressable
         role="button"
         onPress={() => navigation.navigate('Result', { jobId: job.id })}
-        className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3 pl-4 pr-1 active:opacity-60"
+        className="flex-1 flex-row items-center gap-3 py-3 pl-4 pr-1 active:opacity-60"
       >
         <Thumbnail photoId={job.firstPhotoId} photoCount={job.photoCount} />
-        <View className="shrink grow basis-32">
+        <View className="flex-1">
           {job.conclusion ? (
             <ResultSummary conclusion={job.conclusion} isRead={job.isRead} />
           ) : (

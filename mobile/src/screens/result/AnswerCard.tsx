@@ -18,7 +18,7 @@ export type Choice = Pick<ScoredTaxon, 'taxon'> & Partial<ScoredTaxon>;
 function NamedAnswer({ taxon, confidence }: Choice) {
   return (
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-      <View className="shrink grow basis-40">
+      <View className="max-w-full">
         {taxon.commonName !== null && <Text variant="tabTitle">{taxon.commonName}</Text>}
         <LatinName taxon={taxon} variant={taxon.commonName === null ? 'tabTitle' : 'body'} />
       </View>
