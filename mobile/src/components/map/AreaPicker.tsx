@@ -99,7 +99,7 @@ export function AreaPicker({ initialArea, onChange }: AreaPickerProps) {
           <Icon name="add-outline" size={28} color="main" />
         </View>
         {isLocationEnabled && (
-          <View className="absolute right-2 top-5">
+          <View className="absolute bottom-5 right-2">
             <IconButton
               variant="floating"
               icon="locate-outline"

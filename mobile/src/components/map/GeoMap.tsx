@@ -102,7 +102,7 @@ function MeasuredMap({
       {/* Google's logo occupies the scale bar's corner and must stay visible. */}
       {!usesGoogleMaps && <ScaleBar camera={camera} />}
       {hasButtons && (
-        <View pointerEvents="box-none" className="absolute bottom-5 right-2 gap-2">
+        <View pointerEvents="box-none" className="absolute right-2 top-5 gap-2">
           {hasFeatures && (
             <IconButton
               variant="floating"

@@ -12,7 +12,7 @@ import MapView, {
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
 
-import { type Camera, getMetresPerPixel } from '~/lib/map/camera';
+import type { Camera } from '~/lib/map/camera';
 import { getEdgeLabels } from '~/lib/map/edgeLabels';
 import { getRecordDots } from '~/lib/map/recordDots';
 
@@ -128,11 +128,11 @@ export function GoogleMap({
           strokeWidth={STROKE_WIDTH}
         />
       ))}
-      {getRecordDots(points, camera, addOverscan(size)).map(({ position, radiusPixels }) => (
+      {getRecordDots(points, camera, addOverscan(size)).map(({ position, radiusMetres }) => (
         <Circle
           key={`${position.lat},${position.lon}`}
           center={toLatLng(position)}
-          radius={radiusPixels * getMetresPerPixel(position.lat, camera.zoom)}
+          radius={radiusMetres}
           fillColor={addOpacity(palette.route, DOT_FILL_OPACITY)}
           strokeColor="transparent"
         />

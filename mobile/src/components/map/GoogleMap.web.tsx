@@ -14,7 +14,7 @@ import {
 import { useColorScheme } from 'nativewind';
 import { useImperativeHandle, useRef } from 'react';
 
-import { getMetresPerPixel, wrapLongitude } from '~/lib/map/camera';
+import { wrapLongitude } from '~/lib/map/camera';
 import { getEdgeLabels } from '~/lib/map/edgeLabels';
 import { getRecordDots } from '~/lib/map/recordDots';
 import { getGoogleMapsKey } from '~/platform/googleMaps.web';
@@ -107,11 +107,11 @@ function GoogleMapContent({
           strokeWeight={STROKE_WIDTH}
         />
       ))}
-      {getRecordDots(points, camera, addOverscan(size)).map(({ position, radiusPixels }) => (
+      {getRecordDots(points, camera, addOverscan(size)).map(({ position, radiusMetres }) => (
         <Circle
           key={`${position.lat},${position.lon}`}
           center={toLatLng(position)}
-          radius={radiusPixels * getMetresPerPixel(position.lat, camera.zoom)}
+          radius={radiusMetres}
           fillColor={palette.route}
           fillOpacity={DOT_FILL_OPACITY}
           strokeWeight={0}

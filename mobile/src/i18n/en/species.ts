@@ -6,7 +6,7 @@ export const species = {
   photos: {
     open: 'Open reference photo {{number}} of {{name}}',
     failed: 'This photo couldn’t be loaded.',
-    empty: 'Spoorbook has no openly licensed photo of this yet.',
+    empty: 'No openly licensed photo has been added yet.',
   },
   higherTaxon: {
     title: 'Facts',
@@ -15,7 +15,7 @@ export const species = {
   },
   status: {
     title: 'Conservation status',
-    empty: 'Our sources give no status for this species. That doesn’t mean it is safe.',
+    empty: 'Our sources give no status for this species. It may still be threatened.',
   },
   measurements: {
     title: 'Size, weight and lifespan',

@@ -26,7 +26,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const WORLD_CENTRE: Position = { lat: 20, lon: 10 };
 /** Keeps fitted features clear of the buttons at the sides of a map. */
 const HORIZONTAL_FIT_FRACTION = 0.6;
-const VERTICAL_FIT_FRACTION = 0.7;
+const VERTICAL_FIT_FRACTION = 0.66;
 
 /** Wraps `lon` into [-180, 180). */
 export function wrapLongitude(lon: number): number {

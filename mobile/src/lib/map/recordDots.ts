@@ -1,15 +1,17 @@
 import type { Position, RecordPoint } from '@spoorbook/contract';
 
-import { type Camera, isOffsetVisible, type MapSize, toOffset } from './camera';
+import { type Camera, getMetresPerPixel, isOffsetVisible, type MapSize, toOffset } from './camera';
 
 const CLUSTER_SIZE_PIXELS = 7;
 const MIN_RADIUS_PIXELS = 3;
 const MAX_RADIUS_PIXELS = 9;
+const RADIUS_PIXELS_PER_POWER_OF_TEN = 1.5;
 
 interface RecordDot {
   position: Position;
   count: number;
   radiusPixels: number;
+  radiusMetres: number;
 }
 
 /** Returns the dots in view. Points that would overlap share a dot, at the largest of them. */
@@ -25,9 +27,12 @@ export function getRecordDots(points: RecordPoint[], camera: Camera, size: MapSi
   }
   return [...clusters.values()]
     .filter((cluster) => isOffsetVisible(toOffset(cluster, camera), size))
-    .map(({ count, ...position }) => ({
-      position,
-      count,
-      radiusPixels: Math.min(MIN_RADIUS_PIXELS + 1.5 * Math.log10(count), MAX_RADIUS_PIXELS),
-    }));
+    .map(({ count, ...position }) => {
+      const radiusPixels = Math.min(
+        MIN_RADIUS_PIXELS + RADIUS_PIXELS_PER_POWER_OF_TEN * Math.log10(count),
+        MAX_RADIUS_PIXELS,
+      );
+      const radiusMetres = radiusPixels * getMetresPerPixel(position.lat, camera.zoom);
+      return { position, count, radiusPixels, radiusMetres };
+    });
 }

@@ -8,6 +8,7 @@ import { PhotoViewer } from '~/components/PhotoViewer';
 import { SourceCredit } from '~/components/SourceCredit';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { shortenSource } from '~/lib/sourceLink';
 import { getDisplayName } from '~/lib/taxon';
 import { getApiClients } from '~/stores/apiClients';
 import { subscribeToReconnect } from '~/stores/network';
@@ -47,33 +48,11 @@ function ReferenceImage({ photo, onLoad }: { photo: Fact } & Pick<ImageProps, 'o
   );
 }
 
-interface PhotoButtonProps {
-  photo: Fact;
-  label: string;
-  onPress: () => void;
-}
-
-function PhotoButton({ photo, label, onPress }: PhotoButtonProps) {
-  const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className="overflow-hidden rounded-2xl bg-inset active:opacity-80"
-      style={{ aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }}
-    >
-      <ReferenceImage
-        photo={photo}
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-      />
-    </Pressable>
-  );
-}
-
 export function ReferencePhotos({ taxon, facts }: TaxonResponse) {
   const { t } = useTranslation();
   const [rowWidth, setRowWidth] = useState(0);
+  // Every frame takes the shape of the first photo, so that the row has one height.
+  const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
   const [openIndex, setOpenIndex] = useState<number>();
   const photos = facts.filter((fact) => fact.kind === 'photo');
   if (photos.length === 0) {
@@ -96,11 +75,25 @@ export function ReferencePhotos({ taxon, facts }: TaxonResponse) {
           contentContainerStyle={{ gap: GAP_PIXELS, paddingHorizontal: GUTTER_PIXELS }}
           renderItem={({ item: photo, index }) => (
             <View className="gap-1" style={{ width: rowWidth - marginPixels }}>
-              <PhotoButton
-                photo={photo}
-                label={t('species.photos.open', { number: index + 1, name: getDisplayName(taxon) })}
+              <Pressable
+                role="button"
+                aria-label={t('species.photos.open', {
+                  number: index + 1,
+                  name: getDisplayName(taxon),
+                })}
                 onPress={() => setOpenIndex(index)}
-              />
+                className="overflow-hidden rounded-2xl bg-inset active:opacity-80"
+                style={{ aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }}
+              >
+                <ReferenceImage
+                  photo={photo}
+                  onLoad={
+                    index === 0
+                      ? ({ source }) => setAspectRatio(source.width / source.height)
+                      : undefined
+                  }
+                />
+              </Pressable>
               <SourceCredit credit={photo} />
             </View>
           )}
@@ -111,7 +104,9 @@ export function ReferencePhotos({ taxon, facts }: TaxonResponse) {
           photos={photos}
           initialIndex={openIndex}
           renderPhoto={(photo) => <ReferenceImage photo={photo} />}
-          getCaption={({ source, licence }) => t('map.credits.line', { source, licence })}
+          getCaption={({ source, licence }) =>
+            t('map.credits.line', { source: shortenSource(source), licence })
+          }
           onClose={() => setOpenIndex(undefined)}
         />
       )}
