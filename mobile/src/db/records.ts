@@ -2,7 +2,7 @@ import type { RecordsResponse } from '@spoorbook/contract';
 
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
-export interface FetchedRecords extends RecordsResponse {
+interface FetchedRecords extends RecordsResponse {
   /** ISO 8601 instant at which the backend returned the records. */
   fetchedAt: string;
 }

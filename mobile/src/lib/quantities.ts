@@ -3,7 +3,7 @@ const SQUARE_METRES_PER_HECTARE = 10_000;
 const SQUARE_METRES_PER_SQUARE_KM = 1_000_000;
 
 /** Formats `value` with thousands separators and at most `decimalCount` decimals. */
-export function formatNumber(value: number, decimalCount = 0): string {
+function formatNumber(value: number, decimalCount = 0): string {
   return value.toLocaleString(LOCALE, { maximumFractionDigits: decimalCount });
 }
 

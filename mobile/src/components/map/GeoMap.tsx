@@ -103,14 +103,6 @@ function MeasuredMap({
       {!usesGoogleMaps && <ScaleBar camera={camera} />}
       {hasButtons && (
         <View pointerEvents="box-none" className="absolute right-2 top-5 gap-2">
-          {hasFeatures && (
-            <IconButton
-              variant="floating"
-              icon="scan-outline"
-              label={t('map.fit')}
-              onPress={() => moveCamera(fitFeatures(features, size))}
-            />
-          )}
           <IconButton
             variant="floating"
             icon="add"
@@ -125,6 +117,14 @@ function MeasuredMap({
             isDisabled={camera.zoom <= getMinZoom(size)}
             onPress={() => changeZoom(-1)}
           />
+          {hasFeatures && (
+            <IconButton
+              variant="floating"
+              icon="scan-outline"
+              label={t('map.fit')}
+              onPress={() => moveCamera(fitFeatures(features, size))}
+            />
+          )}
         </View>
       )}
     </>

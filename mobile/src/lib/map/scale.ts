@@ -11,7 +11,7 @@ const MAX_GRID_SPACING_PIXELS = 170;
 /** Steps above 10° divide 180, so that the meridians stay evenly spaced across the date line. */
 const WORLD_GRID_STEPS = [60, 30, 20];
 
-export interface GridLine {
+interface GridLine {
   /** Pixels from the centre of the map, across the line. */
   offset: number;
   label: string;

@@ -34,7 +34,7 @@ export interface SurveyArea {
   toPosition: (point: PlanePoint) => Position;
 }
 
-export type SurveyRefusal = 'tooFewCorners' | 'tooLarge' | 'selfCrossing' | 'noArea';
+type SurveyRefusal = 'tooFewCorners' | 'tooLarge' | 'selfCrossing' | 'noArea';
 
 /**
  * Rotates the globe so that `centre` lies at 0°, 0°. Near that point both axes have the same scale,
