@@ -28,19 +28,33 @@ CREATE TABLE record_identifiers (
 ) WITH (toast_tuple_target = 8160);
 ALTER TABLE record_identifiers ALTER hashes SET STORAGE EXTERNAL;
 
--- No foreign keys: their per-row triggers would dominate the import time. recorded_taxa holds the
--- reference to taxa instead.
-CREATE TABLE records (
+-- The records of one species, import and band of latitude, as parallel arrays. A row for each record
+-- would take twice as long to insert. No foreign keys, because their triggers run for every row;
+-- recorded_taxa holds the reference to taxa instead.
+CREATE TABLE record_blocks (
   taxon_key integer NOT NULL,
   import_key integer NOT NULL,
-  cell_id integer NOT NULL,
-  dataset_key integer NOT NULL,
-  year smallint NOT NULL,
-  month smallint NOT NULL
-);
-CREATE INDEX records_taxon_key_index ON records (taxon_key, import_key, cell_id);
--- Keeps the planner on the index when the table has many records of only a few species.
-ALTER TABLE records ALTER taxon_key SET (n_distinct = 20000);
+  latitude_band smallint NOT NULL,
+  cell_ids integer[] NOT NULL,
+  dataset_keys integer[] NOT NULL,
+  years smallint[] NOT NULL,
+  months smallint[] NOT NULL
+) WITH (toast_tuple_target = 8160);
+CREATE INDEX record_blocks_taxon_key_index ON record_blocks (taxon_key, import_key, latitude_band);
+ALTER TABLE record_blocks
+  ALTER cell_ids SET STORAGE EXTERNAL,
+  ALTER dataset_keys SET STORAGE EXTERNAL,
+  ALTER years SET STORAGE EXTERNAL,
+  ALTER months SET STORAGE EXTERNAL;
+
+-- A band is 32 rows of the grid, or 3.2°.
+CREATE FUNCTION get_latitude_band(cell_id integer) RETURNS integer IMMUTABLE RETURN cell_id >> 17;
+
+-- One row for each record.
+CREATE VIEW records AS
+SELECT taxon_key, import_key, latitude_band, unnest(cell_ids) AS cell_id,
+  unnest(dataset_keys) AS dataset_key, unnest(years) AS year, unnest(months) AS month
+FROM record_blocks;
 
 -- The remaining tables are rollups of records, updated in the transaction that changes it.
 
@@ -52,8 +66,7 @@ CREATE TABLE recorded_taxa (
   -- taxon_key, followed by the keys of its ancestors up to the kingdom.
   lineage_keys integer[] NOT NULL DEFAULT '{}'
 );
-CREATE INDEX recorded_taxa_lineage_keys_index ON recorded_taxa USING gin (lineage_keys)
-  WITH (fastupdate = off);
+CREATE INDEX recorded_taxa_lineage_keys_index ON recorded_taxa USING gin (lineage_keys);
 
 -- Record counts by cell, taxon and data set, for one month and one tile of 8 × 8 cells. The counts
 -- are packed (see backend/src/db/cellRecordCounts.ts), because the backend sums the hundreds of

@@ -14,14 +14,15 @@ const FOLLOWS = `
     id uuid, taxon_key integer, cells int4multirange, after_key integer, last_key integer
   )`;
 
-/** The new records of the row `follow`. BETWEEN filters by latitude inside the index. */
+/** The new records of the row `follow`. */
 const NEW_RECORDS = `
   SELECT * FROM records
   WHERE taxon_key = ANY(ARRAY(
       SELECT taxon_key FROM recorded_taxa WHERE lineage_keys @> ARRAY[follow.taxon_key]
     ))
     AND import_key > follow.after_key AND import_key <= follow.last_key
-    AND cell_id BETWEEN lower(follow.cells) AND upper(follow.cells)
+    AND latitude_band
+      BETWEEN get_latitude_band(lower(follow.cells)) AND get_latitude_band(upper(follow.cells))
     AND cell_id <@ follow.cells`;
 
 interface RecordGroup {

@@ -19,12 +19,13 @@ export async function moveRecordsAndFollows(
   await db.query(
     `WITH moved_follows AS (
        UPDATE follows SET taxon_key = $2 WHERE taxon_key = $1
-     ), moved_records AS (
-       UPDATE records SET taxon_key = $2 WHERE taxon_key = $1 RETURNING *
+     ), moved_blocks AS (
+       UPDATE record_blocks SET taxon_key = $2 WHERE taxon_key = $1
      ), moved_cell_counts AS (
        ${getTileAppendStatement(
          `SELECT month, cell_id, dataset_key, change.taxon_key, sum(change.sign) AS record_count
-          FROM moved_records, (VALUES ($1::integer, -1), ($2, 1)) AS change (taxon_key, sign)
+          FROM records, (VALUES ($1::integer, -1), ($2, 1)) AS change (taxon_key, sign)
+          WHERE records.taxon_key = $1
           GROUP BY 1, 2, 3, 4`,
        )}
      ), source AS (
@@ -59,6 +60,8 @@ async function refreshLineages(db: Queryable): Promise<void> {
      )
      DELETE FROM record_maps WHERE taxon_key IN (SELECT unnest(affected_keys) FROM changed)`,
   );
+  // Every lookup would scan the index's unsorted pending entries until the next vacuum.
+  await db.query(`SELECT gin_clean_pending_list('recorded_taxa_lineage_keys_index')`);
 }
 
 /**

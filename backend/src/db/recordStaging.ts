@@ -86,6 +86,22 @@ async function deleteStagedDuplicates(client: pg.ClientBase): Promise<number> {
   return rowCount ?? 0;
 }
 
+async function addStagedBlocks(client: pg.ClientBase, importKey: number): Promise<void> {
+  await client.query(
+    `INSERT INTO record_blocks
+       (taxon_key, import_key, latitude_band, cell_ids, dataset_keys, years, months)
+     SELECT taxon_key, $1, latitude_band, array_agg(cell_id), array_agg(dataset_key), array_agg(year),
+       array_agg(month)
+     FROM (
+       SELECT *, get_latitude_band(cell_id) AS latitude_band FROM staged_records
+       ORDER BY taxon_key, latitude_band
+     ) sorted
+     GROUP BY taxon_key, latitude_band`,
+    [importKey],
+  );
+  await client.query('ANALYZE record_blocks (taxon_key, import_key, latitude_band)');
+}
+
 /** Nearly every row is a group of its own, for which a sort is faster than a hash table. */
 async function addStagedCellCounts(client: pg.ClientBase): Promise<void> {
   await client.query(
@@ -117,7 +133,7 @@ async function addStagedTaxonCounts(client: pg.ClientBase): Promise<void> {
  */
 export async function addStagedRecords(client: pg.ClientBase): Promise<{ duplicateCount: number }> {
   await client.query(`SET LOCAL work_mem = '${IMPORT_WORK_MEMORY}'`);
-  await client.query('ANALYZE staged_records');
+  await client.query('ANALYZE staged_records (row_number, taxon_key, cell_id)');
   const duplicateCount = await deleteStagedDuplicates(client);
   const { exists: hasNewRecords } = await querySingleRow<{ exists: boolean }>(
     client,
@@ -125,14 +141,7 @@ export async function addStagedRecords(client: pg.ClientBase): Promise<{ duplica
   );
   if (hasNewRecords) {
     const importKey = await addRecordImport(client);
-    // Index order makes the insert sequential and keeps each taxon's rows on adjacent pages.
-    await client.query(
-      `INSERT INTO records (taxon_key, import_key, cell_id, dataset_key, year, month)
-       SELECT taxon_key, $1, cell_id, dataset_key, year, month
-       FROM staged_records ORDER BY taxon_key, cell_id`,
-      [importKey],
-    );
-    await client.query('ANALYZE records');
+    await addStagedBlocks(client, importKey);
     await addStagedCellCounts(client);
     await addStagedTaxonCounts(client);
     await refreshRecordRollups(client);

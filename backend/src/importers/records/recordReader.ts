@@ -2,12 +2,12 @@ import type { DatasetCollector } from './datasetCollector';
 import { createExclusionReader } from './exclusions';
 import { createDateReader } from './recordDate';
 import { createIdentifierReader } from './recordIdentifiers';
+import { createTaxonKeyReader } from './recordTaxon';
 import { toCellId } from '../../db/gridCells';
 import type { StagedRecord } from '../../db/recordStaging';
 import type { ImportContext } from '../importer';
 import { checkLicence, type LicenceDecision } from '../licences';
 import type { Row, Table } from '../tables/table';
-import { createLineageReader, findOrAddSpecies, isOutsideAnimalKingdom } from '../taxonomy/lineage';
 
 /** Returns undefined for a row that is skipped, after adding it to the import's counts. */
 type RowReader<Value> = (row: Row) => Value | undefined;
@@ -60,38 +60,6 @@ function createLicenceReader(
       return undefined;
     }
     return decision.licence.name;
-  };
-}
-
-function createTaxonKeyReader(
-  table: Table,
-  { catalogue, counts }: ImportContext,
-): RowReader<number> {
-  // An empty species column means a higher rank, whatever scientificName holds.
-  const readName = table.createColumnReader(
-    table.hasColumns('species') ? 'species' : 'scientificName',
-  );
-  const readKingdom = table.createColumnReader('kingdom');
-  const readLineage = createLineageReader(table);
-  const matchesByName = new Map<string, { kingdom: string; taxonKey: number }>();
-  return (row) => {
-    const name = readName(row);
-    const kingdom = readKingdom(row);
-    const match = matchesByName.get(name);
-    // A plant can have the same name as an animal.
-    if (match?.kingdom === kingdom) {
-      return match.taxonKey;
-    }
-    const lineage = structuredClone(readLineage(row));
-    const species = findOrAddSpecies(catalogue, name, lineage);
-    if (species !== undefined) {
-      matchesByName.set(structuredClone(name), structuredClone({ kingdom, taxonKey: species.key }));
-    } else if (isOutsideAnimalKingdom(lineage)) {
-      counts.addSkipped('not an animal');
-    } else {
-      counts.addSkippedExample('not identified as an animal species', name);
-    }
-    return species?.key;
   };
 }
 

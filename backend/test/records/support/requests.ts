@@ -11,7 +11,7 @@ const RECORD_TABLES = [
   'record_imports',
   'datasets',
   'record_identifiers',
-  'records',
+  'record_blocks',
   'recorded_taxa',
   'record_tiles',
   'record_map_months',
