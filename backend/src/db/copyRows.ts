@@ -7,6 +7,8 @@ type CopyRow = readonly (string | number | bigint | boolean | null)[];
 type CopyBatches = AsyncIterable<readonly CopyRow[]> | Iterable<readonly CopyRow[]>;
 
 const BATCH_ROW_COUNT = 1000;
+/** Each write is a system call that wakes the server, so small batches are combined. */
+const MIN_WRITE_LENGTH = 100_000;
 
 const ESCAPE_SEQUENCES: Record<string, string> = {
   '\\': '\\\\',
@@ -23,10 +25,16 @@ function encodeValue(value: CopyRow[number]): string {
 }
 
 async function* encodeBatches(batches: CopyBatches): AsyncGenerator<string> {
+  let text = '';
   for await (const rows of batches) {
-    if (rows.length > 0) {
-      yield rows.map((row) => `${row.map(encodeValue).join('\t')}\n`).join('');
+    text += rows.map((row) => `${row.map(encodeValue).join('\t')}\n`).join('');
+    if (text.length >= MIN_WRITE_LENGTH) {
+      yield text;
+      text = '';
     }
+  }
+  if (text !== '') {
+    yield text;
   }
 }
 
