@@ -6,29 +6,38 @@ import { getLineage, sumSubtrees, type TaxonNode, type Taxonomy, toTaxon } from 
 /** The answer and five alternatives. */
 const LISTED_SPECIES_COUNT = 6;
 
-/** A taxon with this probability in any photo is listed. It is below every threshold of the app. */
-const MIN_LISTED_PROBABILITY = 0.1;
+/** A score is a probability summed over the photos. This is below every threshold of the app. */
+const MIN_LISTED_SCORE = 0.1;
 
-function findLikeliestSpecies({ nodes }: Taxonomy, photoTotals: Float64Array[]): TaxonNode[] {
-  const ranking: { node: TaxonNode; score: number }[] = [];
-  let minScore = -1;
-  for (let index = 0; index < nodes.length; index++) {
-    let score = 0;
-    for (const totals of photoTotals) {
-      score += totals[index] ?? 0;
-    }
-    const node = nodes[index];
-    if (score > minScore && node?.row.rank === 'species') {
-      ranking.push({ node, score });
-      ranking.sort((left, right) => right.score - left.score).splice(LISTED_SPECIES_COUNT);
-      minScore = ranking[LISTED_SPECIES_COUNT - 1]?.score ?? -1;
+function sumPhotos(taxonCount: number, photoTotals: Float64Array[]): Float64Array {
+  const sums = new Float64Array(taxonCount);
+  for (const totals of photoTotals) {
+    for (let index = 0; index < taxonCount; index++) {
+      sums[index] = (sums[index] ?? 0) + (totals[index] ?? 0);
     }
   }
-  return ranking.map(({ node }) => node);
+  return sums;
 }
 
-function findLikelyTaxa({ nodes }: Taxonomy, totals: Float64Array): TaxonNode[] {
-  return nodes.filter((_node, index) => (totals[index] ?? 0) >= MIN_LISTED_PROBABILITY);
+/** Returns the likeliest species, and every taxon whose score is MIN_LISTED_SCORE or more. */
+function findLikelyTaxa({ nodes }: Taxonomy, scores: Float64Array): TaxonNode[] {
+  const getScore = ({ index }: TaxonNode) => scores[index] ?? 0;
+  const likelyTaxa: TaxonNode[] = [];
+  const species: TaxonNode[] = [];
+  let minSpeciesScore = -1;
+  for (let index = 0; index < scores.length; index++) {
+    const score = scores[index] ?? 0;
+    const node = nodes[index];
+    if (score >= MIN_LISTED_SCORE && node !== undefined) {
+      likelyTaxa.push(node);
+    }
+    if (score > minSpeciesScore && node?.row.rank === 'species') {
+      species.push(node);
+      species.sort((left, right) => getScore(right) - getScore(left)).splice(LISTED_SPECIES_COUNT);
+      minSpeciesScore = species.map(getScore)[LISTED_SPECIES_COUNT - 1] ?? -1;
+    }
+  }
+  return [...species, ...likelyTaxa];
 }
 
 /** Removes rounding error, which can put a sum or a difference just outside [0, 1]. */
@@ -62,12 +71,11 @@ export function selectCandidates(
     totals: sumSubtrees(taxonomy, shares),
     notAnimal,
   }));
-  const photoTotals = photos.map(({ totals }) => totals);
-  const selectedNodes = [
-    ...findLikeliestSpecies(taxonomy, photoTotals),
-    ...photoTotals.flatMap((totals) => findLikelyTaxa(taxonomy, totals)),
-  ];
-  const listedNodes = [...new Set(selectedNodes.flatMap(getLineage))];
+  const scores = sumPhotos(
+    taxonomy.nodes.length,
+    photos.map(({ totals }) => totals),
+  );
+  const listedNodes = [...new Set(findLikelyTaxa(taxonomy, scores).flatMap(getLineage))];
   return {
     photos: photos.map(({ totals, notAnimal }) => ({
       candidates: getCandidates(listedNodes, totals),

@@ -39,7 +39,11 @@ export function buildTaxonomy(rows: readonly CatalogueRow[]): Taxonomy {
 
 /** Returns `node` and its ancestors, nearest first. */
 export function getLineage(node: TaxonNode | undefined): TaxonNode[] {
-  return node === undefined ? [] : [node, ...getLineage(node.parent)];
+  const lineage: TaxonNode[] = [];
+  for (let ancestor = node; ancestor !== undefined; ancestor = ancestor.parent) {
+    lineage.push(ancestor);
+  }
+  return lineage;
 }
 
 /** Returns, for each taxon, the sum of `values` over it and its descendants. */
