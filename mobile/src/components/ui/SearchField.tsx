@@ -23,7 +23,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         placeholderTextColor={usePalette().secondary}
-        className="min-h-11 min-w-0 flex-1 text-[16px] text-main web:outline-none web:placeholder:text-secondary"
+        className="min-h-11 min-w-0 flex-1 text-[16px] text-main web:outline-none web:placeholder:text-secondary web:placeholder-shown:text-main"
         {...props}
       />
       {props.value !== '' && (

@@ -21,7 +21,7 @@ export function TextField({ label, hint, errorMessage, className, ...props }: Te
         placeholderTextColor={usePalette().caption}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={twMerge(
-          'min-h-11 rounded-lg border border-outline bg-surface px-3 py-2 text-[16px] text-main web:placeholder:text-caption',
+          'min-h-11 rounded-lg border border-outline bg-surface px-3 py-2 text-[16px] text-main web:placeholder:text-caption web:placeholder-shown:text-main',
           props.multiline && 'min-h-28',
           hasError && 'border-danger',
           className,
