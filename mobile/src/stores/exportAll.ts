@@ -32,7 +32,11 @@ async function writePhotos(
       await zip.addStored(path, bytes);
     }
     writtenPhotos.push({ ...photo, file: bytes === undefined ? null : path });
-    reportProgress({ completedPhotoCount: writtenPhotos.length, totalPhotoCount: photos.length });
+    reportProgress({
+      unit: 'photos',
+      completedCount: writtenPhotos.length,
+      totalCount: photos.length,
+    });
   }
   return writtenPhotos;
 }

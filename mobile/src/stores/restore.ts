@@ -46,7 +46,10 @@ async function restoreArchive(
   const result = await withPhotoFileRollback(async () => {
     await restorePhotoFiles(archive, context);
     return writeDatabase(async (db) => {
-      const mergeResult = await mergeArchiveData(db, archive.data);
+      const mergeResult = await mergeArchiveData(db, archive.data, (completedCount, totalCount) => {
+        throwIfAborted(context.signal);
+        context.reportProgress({ unit: 'entries', completedCount, totalCount });
+      });
       throwIfAborted(context.signal);
       return mergeResult;
     });

@@ -50,7 +50,7 @@ export async function restorePhotoFiles(
         await createThumbnail(id);
       }
     }
-    reportProgress({ completedPhotoCount: index + 1, totalPhotoCount: photos.length });
+    reportProgress({ unit: 'photos', completedCount: index + 1, totalCount: photos.length });
   }
 }
 

@@ -3,8 +3,9 @@ import { create } from 'zustand';
 type TransferKind = 'export' | 'restore';
 
 export interface TransferProgress {
-  completedPhotoCount: number;
-  totalPhotoCount: number;
+  unit: 'photos' | 'entries';
+  completedCount: number;
+  totalCount: number;
 }
 
 export interface TransferOutcome {

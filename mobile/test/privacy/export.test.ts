@@ -65,7 +65,7 @@ it('reports progress after each photo', async () => {
   const completedCounts: number[] = [];
   const unsubscribe = useTransferStore.subscribe((transfer) => {
     if (transfer.status === 'running' && transfer.progress) {
-      completedCounts.push(transfer.progress.completedPhotoCount);
+      completedCounts.push(transfer.progress.completedCount);
     }
   });
 

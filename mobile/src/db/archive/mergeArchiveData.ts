@@ -2,7 +2,7 @@ import type { ArchiveData } from '~/lib/archive/archiveData';
 import { mergeStreaks } from '~/lib/streak';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
-import { mergeEntries, mergeNotebookPages } from './mergeDex';
+import { mergeEntries, mergeNotebookPages, type ProgressListener } from './mergeDex';
 import { mergeDrafts, mergeJobs, mergeTray } from './mergeUnfinishedWork';
 import { awardBadges, saveBadge } from '../badges';
 import { insertChatMessage, listAllChatMessages } from '../chatMessages';
@@ -84,10 +84,14 @@ async function mergePreferences(db: SqlExecutor, { preferences }: ArchiveData): 
 }
 
 /** Adds `data` to the database. It is idempotent, and must run in a transaction. */
-export async function mergeArchiveData(db: SqlExecutor, data: ArchiveData): Promise<MergeResult> {
+export async function mergeArchiveData(
+  db: SqlExecutor,
+  data: ArchiveData,
+  onEntryProgress: ProgressListener,
+): Promise<MergeResult> {
   await mergeTaxa(db, data);
   const newPhotoIds = await mergePhotos(db, data);
-  const entryResult = await mergeEntries(db, data);
+  const entryResult = await mergeEntries(db, data, onEntryProgress);
   const followCounts = await mergeFollows(db, data);
   const counts = {
     entry: entryResult.savedCount,
@@ -104,6 +108,8 @@ export async function mergeArchiveData(db: SqlExecutor, data: ArchiveData): Prom
     counts,
     skippedFollowCount: followCounts.limitReached,
     skippedTrayPhotoCount,
-    releasablePhotoIds: [...newPhotoIds, ...entryResult.replacedPhotoIds],
+    releasablePhotoIds: [...newPhotoIds, ...entryResult.replacedPhotoIds].filter(
+      (photoId) => !entryResult.linkedPhotoIds.has(photoId),
+    ),
   };
 }

@@ -5,6 +5,10 @@ import { listEntries, saveEntry } from '../entries';
 import { findNotebookPage, saveNotebookPage } from '../notebookPages';
 import { resolveTaxonId } from '../taxa';
 
+const ENTRIES_PER_PROGRESS_REPORT = 100;
+
+export type ProgressListener = (completedCount: number, totalCount: number) => void;
+
 interface Versioned {
   updatedAt: string;
 }
@@ -15,7 +19,11 @@ export function isNewer(item: Versioned, otherItem: Versioned | undefined): bool
 }
 
 /** Saves each archived Entry that the device lacks, or holds in an older version. */
-export async function mergeEntries(db: SqlExecutor, { entries, taxa }: ArchiveData) {
+export async function mergeEntries(
+  db: SqlExecutor,
+  { entries, taxa }: ArchiveData,
+  onProgress: ProgressListener,
+) {
   const currentTaxonIds = new Map<string, string>();
   for (const { id } of taxa) {
     currentTaxonIds.set(id, await resolveTaxonId(db, id));
@@ -25,7 +33,10 @@ export async function mergeEntries(db: SqlExecutor, { entries, taxa }: ArchiveDa
   const entryIdsByJobId = new Map(storedEntries.map((entry) => [entry.chosenFromJobId, entry.id]));
   const newerEntries = entries.filter((entry) => isNewer(entry, storedById.get(entry.id)));
 
-  for (const entry of newerEntries) {
+  for (const [index, entry] of newerEntries.entries()) {
+    if (index % ENTRIES_PER_PROGRESS_REPORT === 0) {
+      onProgress(index, newerEntries.length);
+    }
     // The column is unique, and two devices can each have saved an Entry from the same Job.
     const isJobTaken = (entryIdsByJobId.get(entry.chosenFromJobId) ?? entry.id) !== entry.id;
     await saveEntry(db, {
@@ -36,6 +47,7 @@ export async function mergeEntries(db: SqlExecutor, { entries, taxa }: ArchiveDa
   }
   return {
     savedCount: newerEntries.length,
+    linkedPhotoIds: new Set(newerEntries.flatMap((entry) => entry.photoIds)),
     replacedPhotoIds: newerEntries.flatMap((entry) => storedById.get(entry.id)?.photoIds ?? []),
   };
 }

@@ -18,7 +18,10 @@ export const privacy = {
     draft_one: '{{count, number}} draft',
     draft_other: '{{count, number}} drafts',
   },
-  photoProgress: '{{completedPhotoCount, number}} of {{totalPhotoCount, number}} photos',
+  progress: {
+    photos: '{{completedCount, number}} of {{totalCount, number}} photos',
+    entries: '{{completedCount, number}} of {{totalCount, number}} sightings',
+  },
   export: {
     label: 'Export all',
     caption: 'One ZIP file with your photos, your data and a spreadsheet of sightings.',

@@ -9,20 +9,22 @@ import { cancelTransfer, type TransferProgress } from '~/stores/transfer';
 
 interface TransferProgressPanelProps {
   label: string;
-  /** Undefined until the first photo has been processed. */
+  /** Undefined until the first item has been processed. */
   progress: TransferProgress | undefined;
 }
 
 export function TransferProgressPanel({ label, progress }: TransferProgressPanelProps) {
   const { t } = useTranslation();
-  const fraction = progress ? progress.completedPhotoCount / progress.totalPhotoCount : 0;
+  const fraction = progress ? progress.completedCount / progress.totalCount : 0;
   return (
     <View className="gap-3 py-2">
       <View className="flex-row items-center gap-3">
         <ActivityIndicator aria-hidden color={usePalette().accent} />
         <View className="flex-1">
           <Text variant="rowTitle">{label}</Text>
-          {progress && <Text variant="caption">{t('privacy.photoProgress', { ...progress })}</Text>}
+          {progress && (
+            <Text variant="caption">{t(`privacy.progress.${progress.unit}`, { ...progress })}</Text>
+          )}
         </View>
         <Button variant="secondary" label={t('common.actions.cancel')} onPress={cancelTransfer} />
       </View>
