@@ -34,7 +34,6 @@ export const identify = {
     emptyHint: 'Add up to {{max}} photos of the same animal.',
     hint: '{{count}} of {{max}} photos · Tap one to crop',
     add: 'Add photos',
-    adding: 'Adding photos',
     crop: 'Crop photo {{number}}',
     remove: 'Remove photo {{number}}',
     removed: 'Photo removed',

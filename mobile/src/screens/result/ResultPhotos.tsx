@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { PhotoViewer } from '~/components/PhotoViewer';
 import { StoredPhoto } from '~/components/StoredPhoto';
+import { StoredPhotoViewer } from '~/components/StoredPhotoViewer';
 import type { Photo } from '~/lib/photo';
 
 /** The height of the row, as a fraction of the window's. */
@@ -27,14 +27,11 @@ export function ResultPhotos({ photos }: { photos: Photo[] }) {
           <StoredPhoto photoId={id} variant={isSingle ? 'full' : 'thumbnail'} />
         </Pressable>
       ))}
-      {viewedIndex !== undefined && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewedIndex}
-          renderPhoto={({ id }) => <StoredPhoto photoId={id} variant="full" contentFit="contain" />}
-          onClose={() => setViewedIndex(undefined)}
-        />
-      )}
+      <StoredPhotoViewer
+        photoIds={photos.map(({ id }) => id)}
+        index={viewedIndex}
+        onClose={() => setViewedIndex(undefined)}
+      />
     </View>
   );
 }
