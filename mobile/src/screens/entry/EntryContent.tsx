@@ -54,8 +54,9 @@ export function EntryContent({ entry, taxon, pages, hasDraft }: EntryDetails) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteEntryPermanently(entryId);
+      // Leaving first avoids a flash of the screen for a missing Entry.
       navigation.goBack();
+      await deleteEntryPermanently(entryId);
       showToast({ message: t('dex.entry.deleted', { name: getDisplayName(taxon) }) });
     }
   });
