@@ -27,7 +27,7 @@ export interface EntryForm extends DraftForm<EntryValues> {
   jobId: string | undefined;
 }
 
-export interface EntryErrors {
+interface EntryErrors {
   taxon?: 'taxonMissing';
   date?: DateError;
   time?: 'timeInvalid';

@@ -16,7 +16,7 @@ const MODIFIER_PATTERN = /(?:\b(since)\s+)?(?:\b(last|this past|past|this)\s+)?$
 
 export type TextSpan = Pick<DateMatch, 'startIndex' | 'endIndex'>;
 
-export interface DatePhrase {
+interface DatePhrase {
   criterion: DateCriterion;
   /** The parts of the text that the phrase consists of. */
   spans: TextSpan[];
