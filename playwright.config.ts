@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,
+    // A service worker would precache the whole build in every test.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -20,7 +20,7 @@ export function getWebBuildDirectory(buildName: WebBuildName): string {
 }
 
 export function exportWebBuild(buildName: WebBuildName): void {
-  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+  execFileSync('npx', ['tsx', path.join(PROJECT_DIRECTORIES.real, 'scripts/exportWeb.ts')], {
     cwd: PROJECT_DIRECTORIES[buildName],
     env: {
       ...process.env,

@@ -1,5 +1,6 @@
 import './global.css';
 
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -23,6 +24,11 @@ export function App() {
 
   useEffect(() => applyThemePreference(theme), [theme]);
   useEffect(() => (isStorageOpen ? startForegroundServices() : undefined), [isStorageOpen]);
+  useEffect(() => {
+    if (startup.status !== 'loading') {
+      SplashScreen.hide();
+    }
+  }, [startup.status]);
 
   return (
     <GestureHandlerRootView>

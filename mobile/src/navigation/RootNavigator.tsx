@@ -1,5 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenErrorBoundary } from '~/components/ScreenErrorBoundary';
@@ -21,6 +22,7 @@ import { SettingsScreen } from '~/screens/settings/SettingsScreen';
 import { SimulatorScreen } from '~/screens/simulator/SimulatorScreen';
 import { SpeciesScreen } from '~/screens/species/SpeciesScreen';
 import { SpeciesSearchScreen } from '~/screens/speciesSearch/SpeciesSearchScreen';
+import { startShareIn } from '~/stores/shareIn';
 
 import { linking } from './linking';
 import type { RootStackParamList } from './routes';
@@ -31,10 +33,26 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const { t } = useTranslation();
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const openIdentify = () => navigation.navigate('Tabs', { screen: 'Identify' }, { pop: true });
+    return isReady ? startShareIn(openIdentify) : undefined;
+  }, [isReady, navigation]);
+
   return (
-    <NavigationContainer theme={useNavigationTheme()} linking={linking}>
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      linking={linking}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
-        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+        // A link to the screen on top reuses its route. The key discards that screen's state.
+        screenLayout={({ children, route }) => (
+          <ScreenErrorBoundary key={route.path}>{children}</ScreenErrorBoundary>
+        )}
         screenOptions={({ route }) => ({
           title: route.name === 'Tabs' ? t('common.appName') : t(`common.screens.${route.name}`),
           // On iOS 26 the back gesture covers the screen by default, and competes with maps and sliders.

@@ -1,16 +1,20 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 
-import type { LocalNotification } from './notificationTypes';
-
-const CHANNEL_ID = 'follows';
+import type { LocalNotification, NotificationChannel } from './notificationTypes';
 
 /** Android shows the permission prompt only once a channel exists. Does nothing on iOS. */
-async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('follows.notificationChannel'),
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
+async function createChannels(): Promise<void> {
+  const channelNames: Record<NotificationChannel, string> = {
+    follows: t('follows.notificationChannel'),
+    results: t('system.notifications.resultsChannel'),
+  };
+  for (const [channelId, name] of Object.entries(channelNames)) {
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name,
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
 }
 
 export async function hasNotificationPermission(): Promise<boolean> {
@@ -18,16 +22,22 @@ export async function hasNotificationPermission(): Promise<boolean> {
 }
 
 export async function requestNotificationPermission(): Promise<boolean> {
-  await createChannel();
+  await createChannels();
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
 /** Shows nothing without the permission. */
-export async function showNotification({ id, title, body, url }: LocalNotification): Promise<void> {
+export async function showNotification({
+  id,
+  channel,
+  title,
+  body,
+  url,
+}: LocalNotification): Promise<void> {
   if (!(await hasNotificationPermission())) {
     return;
   }
-  await createChannel();
+  await createChannels();
   // Without a handler, a notification is dropped while the app is in the foreground.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -40,7 +50,7 @@ export async function showNotification({ id, title, body, url }: LocalNotificati
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data: { url } },
-    trigger: { channelId: CHANNEL_ID },
+    trigger: { channelId: channel },
   });
 }
 

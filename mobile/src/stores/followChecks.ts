@@ -54,6 +54,7 @@ async function notifyAboutUnreadRecords(followId: string, signal: AbortSignal): 
   }
   await showNotification({
     id: followId,
+    channel: 'follows',
     title: getDisplayName(follow.taxon),
     body: t('follows.notificationBody', { count: follow.unreadCount }),
     url: `spoorbook://follow/${followId}`,

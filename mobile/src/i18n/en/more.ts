@@ -15,7 +15,7 @@ export const more = {
     location: 'Use location',
     locationCaption: 'For better results and your sightings’ places. Rounded to about 10 km',
     notifications: 'Notifications',
-    notificationsCaption: 'When a species you follow has new records',
+    notificationsCaption: 'When a result is ready, or a species you follow has new records',
     notificationsBlocked: 'Notifications are blocked for Spoorbook.',
     confidenceHeading: 'Confidence display',
     confidence: { percentage: 'Percentage', percentageWithWords: 'Percentage with words' },

@@ -7,4 +7,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
   dismissNotificationAsync: jest.fn(async () => undefined),
   dismissAllNotificationsAsync: jest.fn(async () => undefined),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
 }));

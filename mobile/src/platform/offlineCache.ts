@@ -1,0 +1,3 @@
+export async function cacheAppForOfflineUse(): Promise<void> {
+  // An installed app contains its bundle.
+}
