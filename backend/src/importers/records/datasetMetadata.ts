@@ -18,7 +18,7 @@ const emlSchema = z.object({
   }),
 });
 
-export interface DatasetMetadata {
+interface DatasetMetadata {
   title?: string;
   /** The rights statement as XML, which includes the URL of the licence. */
   rights?: string;

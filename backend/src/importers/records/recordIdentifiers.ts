@@ -49,10 +49,7 @@ export function createIdentifierReader(table: Table): (row: Row) => RecordIdenti
   const contentReaders = CONTENT_COLUMNS.map((column) => table.createColumnReader(column));
   // A copy of the file that was saved with decimal commas has the same content.
   const readContent = (row: Row) =>
-    contentReaders
-      .map((read) => read(row))
-      .join('|')
-      .replaceAll(',', '.');
+    JSON.stringify(contentReaders.map((read) => read(row).replaceAll(',', '.')));
   return (row) => {
     const portalId = readPortalId(row);
     const occurrenceId = readOccurrenceId(row);
