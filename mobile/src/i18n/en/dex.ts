@@ -71,7 +71,6 @@ export const dex = {
     chooseAnimal: 'Choose an animal',
     change: 'Change',
     photos: 'Photos',
-    addPhotos: 'Add photos',
     removePhoto: 'Remove photo {{position}}',
     date: 'Date',
     time: 'Time',

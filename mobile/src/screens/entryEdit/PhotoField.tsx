@@ -1,13 +1,13 @@
 import { MAX_PHOTOS_PER_JOB } from '@spoorbook/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { AddPhotoTile } from '~/components/AddPhotoTile';
 import { StoredPhoto } from '~/components/StoredPhoto';
 import { StoredPhotoViewer } from '~/components/StoredPhotoViewer';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
-import { usePalette } from '~/components/ui/usePalette';
 
 interface PhotoFieldProps {
   photoIds: string[];
@@ -18,7 +18,6 @@ interface PhotoFieldProps {
 
 export function PhotoField({ photoIds, isImporting, onAdd, onChange }: PhotoFieldProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const [viewerIndex, setViewerIndex] = useState<number>();
   return (
     <View className="gap-1">
@@ -48,19 +47,7 @@ export function PhotoField({ photoIds, isImporting, onAdd, onChange }: PhotoFiel
           </View>
         ))}
         {photoIds.length < MAX_PHOTOS_PER_JOB && (
-          <Pressable
-            role="button"
-            aria-label={t('dex.form.addPhotos')}
-            aria-busy={isImporting}
-            onPress={() => onAdd()}
-            className="h-[88px] w-[88px] items-center justify-center rounded-md border border-dashed border-caption active:bg-inset"
-          >
-            {isImporting ? (
-              <ActivityIndicator aria-hidden color={palette.accent} />
-            ) : (
-              <Icon name="add" size={28} />
-            )}
-          </Pressable>
+          <AddPhotoTile isBusy={isImporting} onPress={onAdd} />
         )}
       </View>
       <StoredPhotoViewer
