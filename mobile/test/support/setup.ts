@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 
 import { deleteDatabase } from '~/db/database';
 import { initializeI18n } from '~/i18n';
@@ -26,4 +27,9 @@ beforeEach(async () => {
   setApiClients(createStandInClients(transport));
 });
 
-afterAll(() => rmSync(DATABASE_DIRECTORY, { recursive: true }));
+afterAll(async () => {
+  // Lets the statements that the last test queued finish.
+  await setImmediate();
+  await deleteDatabase();
+  rmSync(DATABASE_DIRECTORY, { recursive: true });
+});
