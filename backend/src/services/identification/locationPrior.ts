@@ -12,7 +12,7 @@ const UNRECORDED_WEIGHT = 0.2;
 const HALFWAY_RECORD_COUNT = 2;
 
 /** The record counts of an area, each including those of the taxon's descendants. */
-export interface AreaSurvey {
+interface AreaSurvey {
   recordCounts: Map<TaxonNode, number>;
   surveyedFamilies: TaxonNode[];
 }

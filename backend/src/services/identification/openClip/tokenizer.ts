@@ -11,7 +11,7 @@ const BYTE_COUNT = 256;
 export const BASE_TOKEN_COUNT = 2 * BYTE_COUNT + 2;
 
 /** Converts text to token ids, including the start and end tokens. */
-export type Tokenizer = (text: string) => number[];
+type Tokenizer = (text: string) => number[];
 
 /** A visible Latin-1 character stands for its own byte. The other bytes count up from U+0100. */
 function createByteSymbols(): string[] {
