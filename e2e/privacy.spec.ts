@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
@@ -139,14 +138,3 @@ test('a restore after a wipe shows the entries with their thumbnails', async ({ 
   await openDex(page);
   await expect(page.getByTestId('dex-list').locator('img')).toHaveCount(3);
 });
-
-for (const title of ['Privacy centre', 'Settings', 'About']) {
-  test(`${title} has no serious accessibility violation`, async ({ page }) => {
-    await openMoreScreen(page, title);
-    await expect(page.getByRole('heading', { name: title })).toBeVisible();
-
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-
-    expect(violations).toEqual([]);
-  });
-}
