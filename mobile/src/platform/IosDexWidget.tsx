@@ -20,7 +20,7 @@ import type { PALETTES } from '~/components/ui/palette';
 import type { WidgetContent } from '~/lib/widgetContent';
 
 /** WidgetKit renders its placeholder without props. */
-export interface IosDexWidgetProps {
+interface IosDexWidgetProps {
   content?: WidgetContent;
   palettes?: typeof PALETTES;
   photoUri?: string;

@@ -1,4 +1,4 @@
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { act, configure, renderAsync, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import * as QuickActions from 'expo-quick-actions';
 
@@ -25,7 +25,7 @@ const NOTIFICATION_RESPONSE = {
 const QUICK_ACTION = { id: 'dex', title: 'Show my Dex', params: { url: 'spoorbook://dex' } };
 
 async function launchOnIdentify(): Promise<void> {
-  render(<App />);
+  await renderAsync(<App />);
   await screen.findByText(IDENTIFY_TEXT);
 }
 
@@ -39,7 +39,7 @@ it('opens a link while the app is running', async () => {
 
 it('opens the link of the notification that launched the app', async () => {
   jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(NOTIFICATION_RESPONSE);
-  render(<App />);
+  await renderAsync(<App />);
   expect(await screen.findByText(BADGES_TEXT)).toBeOnTheScreen();
 });
 
@@ -52,7 +52,7 @@ it('opens the link of a notification while the app is running', async () => {
 
 it('opens the quick action that launched the app', async () => {
   Object.assign(QuickActions, { initial: QUICK_ACTION });
-  render(<App />);
+  await renderAsync(<App />);
   expect(await screen.findByText(/^No animals yet/)).toBeOnTheScreen();
 });
 
@@ -64,9 +64,9 @@ it('opens a quick action while the app is running', async () => {
 
 it('does not replay a link when the app is mounted again', async () => {
   openSystemLink(BADGES_URL);
-  const { unmount } = render(<App />);
+  const { unmountAsync } = await renderAsync(<App />);
   await screen.findByText(BADGES_TEXT);
-  unmount();
+  await unmountAsync();
 
   await launchOnIdentify();
   expect(screen.queryByText(BADGES_TEXT)).toBeNull();
@@ -78,7 +78,7 @@ it('replaces the open entry with the linked one', async () => {
     { taxon: GREY_HERON, note: 'By the canal' },
   ]);
   openSystemLink(`spoorbook://entry/${foxId}`);
-  render(<App />);
+  await renderAsync(<App />);
   await screen.findByText('In the garden');
 
   act(() => openSystemLink(`spoorbook://entry/${heronId}`));
@@ -93,7 +93,7 @@ it.each([
   'edit-entry?entryId=a&entryId=b',
 ])('opens Identify for the malformed link spoorbook://%s', async (path) => {
   openSystemLink(`spoorbook://${path}`);
-  render(<App />);
+  await renderAsync(<App />);
   expect(await screen.findByText(IDENTIFY_TEXT)).toBeOnTheScreen();
 });
 
@@ -103,7 +103,7 @@ it.each([
   ['result', 'This identification is no longer here'],
 ])('explains a link to a missing %s', async (path, expectedText) => {
   openSystemLink(`spoorbook://${path}/missing`);
-  render(<App />);
+  await renderAsync(<App />);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 

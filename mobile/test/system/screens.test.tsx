@@ -1,10 +1,11 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { configure, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '~/App';
 import { linking } from '~/navigation/linking';
 import { loadEntriesUnderTaxon } from '~/stores/dex';
 import { loadFollows } from '~/stores/follows';
 import { loadJobSummaries } from '~/stores/jobs';
+import { sendDueJobs } from '~/stores/jobSender';
 import { saveLastArea } from '~/stores/lastArea';
 import { loadNotebook } from '~/stores/notebook';
 import { loadTrayPhotos } from '~/stores/tray';
@@ -65,9 +66,11 @@ it.each(SCREEN_CASES)('renders %s from spoorbook://%s', async (_name, path, expe
   await seedUserData();
   await saveLastArea(LONDON_AREA);
   const parameters = await loadParameters();
+  // Otherwise the app would still be sending the seeded job when the test ends.
+  await sendDueJobs();
   openSystemLink(`spoorbook://${path.replace(/:(\w+)/, (_match, name) => parameters[name] ?? '')}`);
 
-  render(<App />);
+  await renderAsync(<App />);
 
   expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
   expect(screen.queryByText(/^Something went wrong/)).toBeNull();

@@ -1,4 +1,4 @@
-import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import * as Sharing from 'expo-sharing';
 
 import { App } from '~/App';
@@ -57,14 +57,14 @@ beforeEach(() => {
 
 it('adds the images that launched the app to the tray', async () => {
   sendShare([await createImagePayload(), await createImagePayload()]);
-  render(<App />);
+  await renderAsync(<App />);
 
   expect(await screen.findByRole('button', { name: 'Crop photo 2' })).toBeOnTheScreen();
 });
 
 it('returns to Identify when a share arrives on another screen', async () => {
   openSystemLink('spoorbook://badges');
-  render(<App />);
+  await renderAsync(<App />);
   await screen.findByText('First find');
   const payload = await createImagePayload();
 
@@ -75,7 +75,7 @@ it('returns to Identify when a share arrives on another screen', async () => {
 });
 
 it('imports a share once, although it raises several events', async () => {
-  render(<App />);
+  await renderAsync(<App />);
   await screen.findByText('What did you see?');
   const payload = await createImagePayload();
 
@@ -96,14 +96,14 @@ it('keeps a second share that arrives while the first is being imported', async 
     return [firstPayload];
   });
   sendShare([firstPayload]);
-  render(<App />);
+  await renderAsync(<App />);
 
   expect(await screen.findByRole('button', { name: 'Crop photo 2' })).toBeOnTheScreen();
 });
 
 it('rejects a shared PDF with a message and creates no job', async () => {
   sendShare([await createPdfPayload()]);
-  render(<App />);
+  await renderAsync(<App />);
 
   expect(await screen.findByText(/report\.pdf isn’t a photo/)).toBeOnTheScreen();
   expect(await act(loadJobSummaries)).toEqual([]);
@@ -112,7 +112,7 @@ it('rejects a shared PDF with a message and creates no job', async () => {
 
 it('keeps the image of a mixed share and explains the other file', async () => {
   sendShare([await createPdfPayload(), await createImagePayload()]);
-  render(<App />);
+  await renderAsync(<App />);
 
   expect(await screen.findByText(/report\.pdf isn’t a photo/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Crop photo 1' })).toBeOnTheScreen();
@@ -120,7 +120,7 @@ it('keeps the image of a mixed share and explains the other file', async () => {
 
 it('rejects a shared link without resolving it', async () => {
   sendShare([createPayload('url', { uri: 'https://example.invalid/fox', name: 'fox' })]);
-  render(<App />);
+  await renderAsync(<App />);
 
   expect(await screen.findByText(/^That isn’t a photo/)).toBeOnTheScreen();
   expect(Sharing.getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
