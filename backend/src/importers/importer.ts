@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type pg from 'pg';
 
 import type { InputFile } from './input/inputFile';
@@ -10,6 +12,8 @@ export interface ImportOptions {
   allowNonCommercial: boolean;
   /** Downloads the photos that an archive's multimedia table links to. */
   downloadPhotos: boolean;
+  /** Requests one of those photos. */
+  openPhotoUrl: (url: string, signal: AbortSignal) => Promise<Readable>;
 }
 
 export interface ImportContext {

@@ -1,6 +1,7 @@
 import type pg from 'pg';
 
 import type { ImportOptions } from './importer';
+import { openPublicDownload } from './input/download';
 import { Workspace } from './input/workspace';
 import { type ImportFailure, planImport } from './planImport';
 import { RowCounts } from './rowCounts';
@@ -32,9 +33,14 @@ interface RunOptions extends Partial<ImportOptions> {
 export async function runImport(
   pool: pg.Pool,
   locations: readonly string[],
-  { allowNonCommercial = false, downloadPhotos = false, onFileStart }: RunOptions = {},
+  {
+    allowNonCommercial = false,
+    downloadPhotos = false,
+    openPhotoUrl = openPublicDownload,
+    onFileStart,
+  }: RunOptions = {},
 ): Promise<ImportReport> {
-  const options = { allowNonCommercial, downloadPhotos };
+  const options = { allowNonCommercial, downloadPhotos, openPhotoUrl };
   const workspace = new Workspace();
   try {
     const { imports, ignoredFileNames, failures } = await planImport(locations, workspace);

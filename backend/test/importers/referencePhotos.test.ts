@@ -6,6 +6,9 @@ import { describe, expect, it } from 'vitest';
 
 import { formatTable, getSkippedCounts, RED_FOX_ID, setUpImportFixture } from './importFixture';
 import { formatArchiveDescriptor } from './sampleFiles';
+import { openDownload } from '../../src/importers/input/download';
+
+const LOOPBACK_DOWNLOAD_OPTIONS = { downloadPhotos: true, openPhotoUrl: openDownload };
 
 const { getApp, importFiles, serveFiles, getTaxon, searchTaxa, hashTables } =
   setUpImportFixture('file');
@@ -183,7 +186,7 @@ describe('multimedia table', () => {
   it('downloads open photos of living animals on request', async () => {
     const { files } = await createArchive();
 
-    const report = await importFiles(files, { downloadPhotos: true });
+    const report = await importFiles(files, LOOPBACK_DOWNLOAD_OPTIONS);
 
     expect(await listPhotoFacts()).toMatchObject([{ source: 'Ann Lee', licence: 'CC BY 4.0' }]);
     expect(getSkippedCounts(report)).toEqual({
@@ -193,11 +196,19 @@ describe('multimedia table', () => {
     });
   });
 
-  it('downloads a photo only once', async () => {
+  it('does not request a photo from a private address by default', async () => {
     const { files, requestedPaths } = await createArchive();
 
     await importFiles(files, { downloadPhotos: true });
-    await importFiles(files, { downloadPhotos: true });
+
+    expect(requestedPaths).toEqual([]);
+  });
+
+  it('downloads a photo only once', async () => {
+    const { files, requestedPaths } = await createArchive();
+
+    await importFiles(files, LOOPBACK_DOWNLOAD_OPTIONS);
+    await importFiles(files, LOOPBACK_DOWNLOAD_OPTIONS);
 
     expect(requestedPaths.filter((requestedPath) => requestedPath === '/fox.jpg')).toHaveLength(1);
   });

@@ -1,7 +1,7 @@
 import { type PhotoListing, storePhotos } from './storePhotos';
 import type { CatalogueTaxon } from '../../db/catalogue';
 import { createTableImporter, type ImportContext } from '../importer';
-import { isDownloadUrl, openDownload } from '../input/download';
+import { isDownloadUrl } from '../input/download';
 import { RowCounts } from '../rowCounts';
 import type { Table } from '../tables/table';
 import type { Catalogue } from '../taxonomy/catalogue';
@@ -32,7 +32,7 @@ async function readCoreSpecies(core: Table, catalogue: Catalogue) {
 async function* readListings(
   table: Table,
   core: Table,
-  { catalogue, counts }: ImportContext,
+  { catalogue, counts, options }: ImportContext,
 ): AsyncGenerator<PhotoListing> {
   const speciesByCoreId = await readCoreSpecies(core, catalogue);
   const readUrl = table.createColumnReader('accessURI', 'identifier');
@@ -56,7 +56,7 @@ async function* readListings(
           author: readAuthor(row),
           licenceText: readLicence(row),
           sourceUrl: readSourceUrl(row),
-          open: () => openDownload(url, AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)),
+          open: () => options.openPhotoUrl(url, AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)),
         };
       }
     }
