@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createNumberParameter } from './parameters';
+
 const factKindSchema = z.enum(['size', 'weight', 'lifespan', 'photo', 'text']);
 export type FactKind = z.infer<typeof factKindSchema>;
 
@@ -62,3 +64,8 @@ export const factSchema = z.object({
   licence: z.string(),
 });
 export type Fact = z.infer<typeof factSchema>;
+
+export const referencePhotoPathSchema = z.object({ id: z.uuid() });
+export const referencePhotoQuerySchema = z.object({
+  width: createNumberParameter(z.int().min(16).max(4096)).optional(),
+});

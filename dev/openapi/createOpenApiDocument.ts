@@ -88,6 +88,19 @@ export function createOpenApiDocument() {
           responses: describeResponses(contract.askResponseSchema),
         },
       },
+      '/reference-photos/{id}.jpg': {
+        get: {
+          summary: 'Get the image of a photo Fact',
+          requestParams: {
+            path: contract.referencePhotoPathSchema,
+            query: contract.referencePhotoQuerySchema,
+          },
+          responses: {
+            200: { description: 'OK', content: { 'image/jpeg': {} } },
+            '4XX': describeJson('Rejected', contract.errorResponseSchema),
+          },
+        },
+      },
       '/explore': {
         get: {
           summary: 'List the taxa recorded in an area and month',

@@ -1,14 +1,11 @@
+import { referencePhotoPathSchema, referencePhotoQuerySchema } from '@spoorbook/contract';
 import { Router } from 'express';
 import sharp from 'sharp';
-import { z } from 'zod';
 
 import type { AppDependencies } from './dependencies';
 import { parseInput } from './parseRequest';
 import { findReferenceImage, REFERENCE_PHOTOS_PATH } from '../db/referencePhotos';
 import { HttpError } from '../httpError';
-
-const pathSchema = z.object({ id: z.uuid() });
-const querySchema = z.object({ width: z.coerce.number().int().min(16).max(4096).optional() });
 
 function resizeImage(image: Buffer, width: number): Promise<Buffer> {
   return sharp(image).resize({ width, withoutEnlargement: true }).jpeg().toBuffer();
@@ -16,8 +13,8 @@ function resizeImage(image: Buffer, width: number): Promise<Buffer> {
 
 export function createReferencePhotosRouter({ pool }: AppDependencies): Router {
   return Router().get(`${REFERENCE_PHOTOS_PATH}/:id.jpg`, async (request, response) => {
-    const { id } = parseInput(pathSchema, request.params);
-    const { width } = parseInput(querySchema, request.query);
+    const { id } = parseInput(referencePhotoPathSchema, request.params);
+    const { width } = parseInput(referencePhotoQuerySchema, request.query);
     const image = await findReferenceImage(pool, id);
     if (image === undefined) {
       throw new HttpError(404, 'photo_not_found', `No reference photo has the id ${id}`);
