@@ -15,6 +15,7 @@ import { MAX_NOTE_LENGTH, MAX_PLACE_NAME_LENGTH } from '~/lib/entry';
 import { type EntryForm, findEntryErrors, getPhotoChanges } from '~/lib/entryForm';
 import { getDisplayName } from '~/lib/taxon';
 import { useRootNavigation } from '~/navigation/routes';
+import { playSuccessHaptic } from '~/platform/haptics';
 import { chooseEntryPhotos, saveEntryForm } from '~/stores/entryForm';
 import { showToast } from '~/stores/toast';
 
@@ -35,6 +36,7 @@ export function EntryEditor({ form }: { form: EntryForm }) {
     const openDex = () => navigation.popTo('Tabs', { screen: 'Dex' });
     if (form.isNew) {
       openDex();
+      playSuccessHaptic();
       showToast({
         message: t('dex.form.saved', { name: getDisplayName(taxon) }),
         action: { label: t('dex.form.view'), onPress: openEntry },
