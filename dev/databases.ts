@@ -9,7 +9,7 @@ import { explainConnectionError, isMissingDatabaseError } from '../backend/src/d
 /** SQLSTATE insufficient_privilege. */
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. A rejection does not stop it. */
 export function createSerialQueue(): SerialQueue {
