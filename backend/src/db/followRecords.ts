@@ -8,7 +8,7 @@ import type { ImportRange } from './recordImports';
 
 export const MAX_FOLLOW_RECORD_GROUPS = 200;
 
-/** The follows in $1, which is a result of `serialiseFollows`. */
+/** The follows in $1, which is a result of `serializeFollows`. */
 const FOLLOWS = `
   json_to_recordset($1) AS follow (
     id uuid, taxon_key integer, cells int4multirange, after_key integer, last_key integer
@@ -41,7 +41,7 @@ interface NewRecords {
   datasetKeys: number[];
 }
 
-function serialiseFollows(follows: readonly StoredFollow[], imports: ImportRange): string {
+function serializeFollows(follows: readonly StoredFollow[], imports: ImportRange): string {
   return JSON.stringify(
     follows.map((follow) => ({
       id: follow.id,
@@ -61,7 +61,7 @@ export async function countNewRecords(
   const { rows } = await db.query<FollowUpdatesResponse['updates'][number]>(
     `SELECT id AS "followId", (SELECT count(*) FROM (${NEW_RECORDS}) new)::integer AS "newCount"
      FROM ${FOLLOWS}`,
-    [serialiseFollows(follows, imports)],
+    [serializeFollows(follows, imports)],
   );
   return rows;
 }
@@ -96,6 +96,6 @@ export function getNewRecords(
        ARRAY(
          SELECT dataset_key FROM new_records GROUP BY dataset_key ORDER BY count(*) DESC, dataset_key
        ) AS "datasetKeys"`,
-    [serialiseFollows([follow], imports), MAX_FOLLOW_RECORD_GROUPS],
+    [serializeFollows([follow], imports), MAX_FOLLOW_RECORD_GROUPS],
   );
 }

@@ -69,13 +69,13 @@ describe('file forms', () => {
 });
 
 describe('failures', () => {
-  const validThenLion = (lion: object) =>
+  const createRowsWithLion = (lion: object) =>
     formatAnAge({}, { Genus: 'Panthera', Species: 'leo', ...lion });
 
   it.each<[string, string | Uint8Array, RegExp]>([
     [
       'an invalid number',
-      validThenLion({ 'Adult weight (g)': '190 kg' }),
+      createRowsWithLion({ 'Adult weight (g)': '190 kg' }),
       /Panthera leo: "190 kg" in column Adult weight/,
     ],
     [
@@ -85,10 +85,10 @@ describe('failures', () => {
     ],
     [
       'an unmatched quote',
-      validThenLion({}).replace('Panthera', '"Panthera'),
+      createRowsWithLion({}).replace('Panthera', '"Panthera'),
       /row 3 has an unmatched quote/,
     ],
-    ['a truncated last row', validThenLion({}).slice(0, -15), /may be truncated/],
+    ['a truncated last row', createRowsWithLion({}).slice(0, -15), /may be truncated/],
     ['a truncated gzip stream', gzipSync(TABLE).subarray(0, -12), /unexpected end of file/],
     ['an unknown format', 'colour,size\nred,4\n', /no supported format/],
   ])('names %s and changes nothing', async (_defect, content, expectedMessage) => {

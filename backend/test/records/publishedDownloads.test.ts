@@ -35,11 +35,13 @@ function readOpenCanberraRows(): SourceRow[] {
 }
 
 function isInside(row: SourceRow, { centre, radiusKm }: Circle): boolean {
-  const round = (text: string) =>
+  const roundCoordinate = (text: string) =>
     (Math.sign(Number(text)) * Math.round(Math.abs(Number(`${text}e1`)))) / 10;
   return (
-    getDistanceKm(centre, { lat: round(row.decimallatitude), lon: round(row.decimallongitude) }) <=
-    radiusKm
+    getDistanceKm(centre, {
+      lat: roundCoordinate(row.decimallatitude),
+      lon: roundCoordinate(row.decimallongitude),
+    }) <= radiusKm
   );
 }
 

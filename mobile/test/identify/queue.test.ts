@@ -43,7 +43,7 @@ async function createFailedAttempt(failure: Partial<RequestFailure>): Promise<st
   return jobId;
 }
 
-function reconnect(): void {
+function reconnectNetwork(): void {
   useNetworkStore.setState({ isOnline: false });
   useNetworkStore.setState({ isOnline: true });
 }
@@ -187,7 +187,7 @@ describe('the scheduler', () => {
     const jobId = await createFailedAttempt({ status: 500 });
     setScenario({});
     stopScheduler = startJobScheduler();
-    reconnect();
+    reconnectNetwork();
     await waitForDone(jobId);
     expect((await loadJob(throttledJobId))?.status).toBe('queued');
   });
@@ -213,7 +213,7 @@ describe('the scheduler', () => {
     });
 
     it('restarts the request on reconnecting, without using up a retry', async () => {
-      reconnect();
+      reconnectNetwork();
       await waitForDone(stalledJobId);
       expect((await loadJob(stalledJobId))?.attempts).toBe(0);
     });

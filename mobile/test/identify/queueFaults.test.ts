@@ -66,9 +66,9 @@ async function runSimulation(seed: number) {
     return { ...createIdentifyResponse([[RED_FOX, 0.9]]), model };
   }
 
-  const launch = (shouldKill = () => getRandom() < PROBABILITIES.killPerStatement) =>
+  const launchTestApp = (shouldKill = () => getRandom() < PROBABILITIES.killPerStatement) =>
     launchAppProcess({ connection, identify: { identifyPhotos }, isOnline, shouldKill });
-  let app = launch();
+  let app = launchTestApp();
   let isFinished = false;
 
   // After a kill, the user continues from what the tray and the list show.
@@ -99,12 +99,12 @@ async function runSimulation(seed: number) {
     await jest.advanceTimersByTimeAsync(STEP_MS);
     if (app.isKilled()) {
       faultCounts.kills += 1;
-      app = launch();
+      app = launchTestApp();
     }
   }
   app.stop();
 
-  const { stores, stop } = launch(() => false);
+  const { stores, stop } = launchTestApp(() => false);
   const jobs = [];
   for (const { id } of await stores.loadJobSummaries()) {
     jobs.unshift(await stores.loadJob(id));

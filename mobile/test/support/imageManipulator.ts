@@ -46,13 +46,15 @@ async function loadPixels(source: string | { pixels: Pixels }): Promise<Pixels> 
 }
 
 function createContext(pixels: Promise<Pixels>) {
-  const transform = (operation: (pipeline: Sharp) => Sharp) =>
+  const transformImage = (operation: (pipeline: Sharp) => Sharp) =>
     createContext(pixels.then(openPixels).then(operation).then(renderPixels));
   return {
     crop: ({ originX, originY, width, height }: Record<string, number>) =>
-      transform((pipeline) => pipeline.extract({ left: originX, top: originY, width, height })),
+      transformImage((pipeline) =>
+        pipeline.extract({ left: originX, top: originY, width, height }),
+      ),
     resize: (size: { width: number; height: number }) =>
-      transform((pipeline) => pipeline.resize({ ...size, fit: 'fill' })),
+      transformImage((pipeline) => pipeline.resize({ ...size, fit: 'fill' })),
     renderAsync: async () => createImageRef(await pixels),
     release: () => undefined,
   };

@@ -46,8 +46,8 @@ async function readTarMembers(file: InputFile, workspace: Workspace): Promise<Ar
     for await (const entry of extractor) {
       const filePath = await workspace.writeFile(Readable.from(entry));
       if (entry.header.type === 'file') {
-        const open = () => Promise.resolve(createReadStream(filePath));
-        members.set(path.posix.normalize(entry.header.name), open);
+        const openCopy = () => Promise.resolve(createReadStream(filePath));
+        members.set(path.posix.normalize(entry.header.name), openCopy);
       }
     }
   };

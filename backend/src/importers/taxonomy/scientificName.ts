@@ -5,7 +5,7 @@ const AUTHOR_PARTICLE_PATTERN = /^(de|van|von|der|du|da|di|le|la|et|and|in)$/;
 const HYBRID_PATTERN = /\sx\s|×/;
 const BINOMIAL_PATTERN = /^([a-z]{2,})(?: \([a-z]+\))? ([a-z][a-z-]*[a-z])(?: |$)/i;
 
-function capitalize(word: string): string {
+function capitalizeWord(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
 }
 
@@ -25,14 +25,14 @@ export function parseBinomial(name: string): string | undefined {
     (epithet !== lowerCaseEpithet && genus !== genus.toUpperCase());
   return isAuthor || QUALIFIER_PATTERN.test(lowerCaseEpithet)
     ? undefined
-    : `${capitalize(genus)} ${lowerCaseEpithet}`;
+    : `${capitalizeWord(genus)} ${lowerCaseEpithet}`;
 }
 
 /** Returns the name of a genus or higher taxon without its author. */
 export function parseUninomial(name: string): string | undefined {
   const word = /^[a-z]{2,}(?=\s|$)/i.exec(name)?.[0];
   const isPlaceholder = /^(incertae|not|unassigned|unknown|unplaced)\b/i.test(name);
-  return word === undefined || isPlaceholder ? undefined : capitalize(word);
+  return word === undefined || isPlaceholder ? undefined : capitalizeWord(word);
 }
 
 export function getGenusName(binomial: string): string {

@@ -34,7 +34,7 @@ export function Viewfinder({
   const isLive = permission === 'granted' && !hasFailed;
   const isFirstUse = permission === 'undetermined';
 
-  const capture = () => {
+  const capturePhoto = () => {
     if (cameraRef.current) {
       onCapture(cameraRef.current);
     }
@@ -75,7 +75,7 @@ export function Viewfinder({
       <CaptureControls
         canCapture={canAddPhoto && isLive && isReady}
         canChoose={canAddPhoto}
-        onCapture={capture}
+        onCapture={capturePhoto}
         onChoose={onChoose}
       />
     </View>
