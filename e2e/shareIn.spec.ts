@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createPhotoFile, getTrayPhotos } from './support/identifySteps';
+import { openAreaPicker } from './support/mapSteps';
 import { test } from './support/standInTest';
 
 const PDF_FILE = {
@@ -49,4 +50,13 @@ test('rejects a shared PDF with a message and creates no job', async ({ page, st
   expect(await standIns.getRequests('identifyPhotos')).toEqual([]);
   await page.goto('/queue');
   await expect(page.getByText('Nothing waiting')).toBeVisible();
+});
+
+test('closes an open sheet when a share arrives', async ({ page }) => {
+  await openAreaPicker(page);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await transferFiles(page, 'drop', [await createPhotoFile()]);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -5,6 +5,8 @@ import { type LayoutRectangle, Modal, View } from 'react-native';
 import { FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnBlur } from '~/hooks/useCloseOnBlur';
+
 import { IconButton } from './ui/IconButton';
 import { Text } from './ui/Text';
 import { ZoomableView } from './ZoomableView';
@@ -102,6 +104,7 @@ function PhotoPager<Photo>({
 /** A full-screen, paging, zoomable viewer. It is visible while it is mounted. */
 export function PhotoViewer<Photo>({ onClose, ...pagerProps }: PhotoViewerProps<Photo>) {
   const { t } = useTranslation();
+  useCloseOnBlur(true, onClose);
   const insets = useSafeAreaInsets();
   const [layout, setLayout] = useState<LayoutRectangle>();
   return (

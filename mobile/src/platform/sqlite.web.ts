@@ -25,6 +25,8 @@ export async function openSqliteConnection(fileName: string): Promise<SqliteConn
   if (!hasTabLock) {
     await acquireTabLock(fileName);
     hasTabLock = true;
+    // Asks the browser not to evict the Dex under storage pressure.
+    void navigator.storage.persist();
   }
   const database = await openDatabaseAsync(fileName);
   return {

@@ -5,6 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnBlur } from '~/hooks/useCloseOnBlur';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -24,6 +26,7 @@ interface SheetProps {
 export function Sheet({ title, isVisible, onClose, isFullHeight = false, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useCloseOnBlur(isVisible, onClose);
   return (
     <Modal
       transparent

@@ -42,7 +42,7 @@ export function Tray({ photos, isImporting, onChoose }: TrayProps) {
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="items-end px-4"
+        contentContainerClassName="min-h-24 items-end px-4"
         onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
       >
         {photos.map((photo, index) => (
