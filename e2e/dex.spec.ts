@@ -11,6 +11,7 @@ import {
 } from './support/identifySteps';
 import { seedEntries } from './support/seedEntries';
 import { test } from './support/standInTest';
+import { swipeLeft } from './support/swipeLeft';
 import type { EntrySeed } from '../dev/entrySeed';
 import { GREY_HERON, RED_FOX } from '../dev/stand-ins/taxa';
 
@@ -22,14 +23,6 @@ async function openDex(page: Page, seeds: EntrySeed[]): Promise<void> {
   await page.goto('/dex');
   await seedEntries(page, seeds);
   await expect(getRows(page).first()).toBeVisible();
-}
-
-async function swipeLeft(page: Page, row: Locator): Promise<void> {
-  const { y = 0 } = (await row.boundingBox()) ?? {};
-  await page.mouse.move(320, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(120, y + 30, { steps: 10 });
-  await page.mouse.up();
 }
 
 async function expectNoSeriousViolations(page: Page): Promise<void> {
@@ -107,7 +100,7 @@ test('accepting a re-identification renames the entry and leaves no Result behin
 test('a swipe and a tap delete an entry, and Undo restores it', async ({ page }) => {
   await openDex(page, [{ taxon: RED_FOX, photoCount: 1 }]);
 
-  await swipeLeft(page, getRows(page));
+  await swipeLeft(getRows(page));
   await getButton(page, 'Delete Red Fox').click();
   await expect(page.getByText('No animals yet — identify your first')).toBeVisible();
   await getButton(page, 'Undo').click();

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { getButton } from './support/identifySteps';
 import { followRedFox, openMoreScreen } from './support/privacySteps';
 import { test } from './support/standInTest';
+import { swipeLeft } from './support/swipeLeft';
 
 test('an open app checks its follows after 12 hours', async ({ page, standIns }) => {
   await page.clock.install();
@@ -40,12 +41,8 @@ test('a swipe and a tap delete a follow on the device and the backend', async ({
   await followRedFox(page, '51.5', '-0.2');
   await openMoreScreen(page, 'Follows');
   const row = getButton(page, /^Red Fox/);
-  const { y = 0, height = 0 } = (await row.boundingBox()) ?? {};
 
-  await page.mouse.move(300, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(100, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(row);
   await getButton(page, 'Delete Red Fox').click();
 
   await expect(page.getByText('You’re not following anything')).toBeVisible();

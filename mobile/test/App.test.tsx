@@ -1,11 +1,9 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { App } from '~/App';
 import * as sqlite from '~/platform/sqlite';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => jest.clearAllMocks());
 

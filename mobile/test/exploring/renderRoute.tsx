@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { configure, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { ExploreScreen } from '~/screens/explore/ExploreScreen';
 import { SpeciesScreen } from '~/screens/species/SpeciesScreen';
@@ -9,7 +9,6 @@ import { SpeciesSearchScreen } from '~/screens/speciesSearch/SpeciesSearchScreen
 const Stack = createNativeStackNavigator();
 
 export function renderRoute(name: 'Explore' | 'Species' | 'SpeciesSearch', params?: object): void {
-  configure({ asyncUtilTimeout: 20_000 });
   render(
     <NavigationContainer initialState={{ routes: [{ name, params }] }}>
       <Stack.Navigator>

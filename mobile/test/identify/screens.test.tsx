@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
 import { App } from '~/App';
@@ -15,8 +15,6 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(async () => undefined),
 }));
-
-configure({ asyncUtilTimeout: 30_000 });
 
 async function pressButton(name: string): Promise<void> {
   const button = await screen.findByRole('button', { name, disabled: false });

@@ -1,6 +1,8 @@
 import { rmSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 
+import { configure } from '@testing-library/react-native';
+
 import { deleteDatabase } from '~/db/database';
 import { initializeI18n } from '~/i18n';
 import { deletePhotoFile, listPhotoFileNames } from '~/platform/photoFiles';
@@ -12,6 +14,9 @@ import { useToastStore } from '~/stores/toast';
 import { DATABASE_DIRECTORY } from './databaseDirectory';
 import { setScenario, transport } from './standIns';
 import { createStandInClients } from '../../../dev/stand-ins/apiClients';
+
+// A first render also loads lazily imported modules, which takes seconds on a slow machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeAll(initializeI18n);
 

@@ -1,4 +1,4 @@
-import { act, configure, renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import * as QuickActions from 'expo-quick-actions';
 
@@ -11,8 +11,6 @@ import { readDeviceState } from '../support/archives';
 import { requireValue } from '../support/requireValue';
 
 jest.mock('expo-linking', () => jest.requireActual('./linking'));
-
-configure({ asyncUtilTimeout: 30_000 });
 
 const IDENTIFY_TEXT = 'What did you see?';
 const BADGES_TEXT = 'First find';

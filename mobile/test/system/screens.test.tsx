@@ -1,4 +1,4 @@
-import { configure, renderAsync, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '~/App';
 import { linking } from '~/navigation/linking';
@@ -15,8 +15,6 @@ import { RED_FOX } from '../../../dev/stand-ins/taxa';
 import { LONDON_AREA, seedUserData } from '../support/userData';
 
 jest.mock('expo-linking', () => jest.requireActual('./linking'));
-
-configure({ asyncUtilTimeout: 30_000 });
 
 /** For each screen: its link, and text that it shows once its data has loaded. */
 const SCREEN_CASES: [name: string, path: string, expectedText: RegExp][] = [

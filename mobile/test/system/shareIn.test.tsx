@@ -1,4 +1,4 @@
-import { act, configure, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import * as Sharing from 'expo-sharing';
 
 import { App } from '~/App';
@@ -9,8 +9,6 @@ import { openSystemLink } from './linking';
 import { createImageFile } from '../support/images';
 
 jest.mock('expo-linking', () => jest.requireActual('./linking'));
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let pendingPayloads: Sharing.ResolvedSharePayload[] = [];
 

@@ -1,4 +1,4 @@
-import { configure, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { addDays, startOfToday, subMinutes } from 'date-fns';
 import { Directory } from 'expo-file-system';
 import { widgetsDirectory } from 'expo-widgets';
@@ -17,8 +17,6 @@ import { GREY_HERON, RED_FOX } from '../../../dev/stand-ins/taxa';
 import { exportArchive, restoreArchive } from '../support/archives';
 import { requireValue } from '../support/requireValue';
 import { seedEntriesWithPhotos } from '../support/userData';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let stopWidgetUpdates: () => void;
 
