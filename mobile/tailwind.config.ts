@@ -20,7 +20,7 @@ const colors = Object.fromEntries(
 
 // Spacing is in pixels, so that a larger root font size scales only text, as it does on a phone.
 const spacing = Object.fromEntries(
-  Object.entries<string>(defaultTheme.spacing).map(([step, length]) => [
+  Object.entries(defaultTheme.spacing).map(([step, length]: [string, string]) => [
     step,
     length.endsWith('rem') ? `${parseFloat(length) * 16}px` : length,
   ]),
