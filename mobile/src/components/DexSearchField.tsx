@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { warmUpSearchParser } from '~/lib/dexSearch/searchQuery';
+
 import { SearchField } from './ui/SearchField';
 
 const MAX_SEARCH_TEXT_LENGTH = 200;
@@ -17,6 +19,7 @@ export function DexSearchField({
       label={t('dex.search.label')}
       placeholder={t('dex.search.placeholder')}
       maxLength={MAX_SEARCH_TEXT_LENGTH}
+      onFocus={() => warmUpSearchParser(new Date())}
       value={text}
       onChangeText={onChange}
     />

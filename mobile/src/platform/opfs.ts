@@ -1,8 +1,15 @@
 // The browser's origin private file system. Only `.web` modules import this one.
 
+const directoriesByName = new Map<string, FileSystemDirectoryHandle>();
+
 export async function getOpfsDirectory(directoryName: string): Promise<FileSystemDirectoryHandle> {
-  const rootDirectory = await navigator.storage.getDirectory();
-  return rootDirectory.getDirectoryHandle(directoryName, { create: true });
+  let directory = directoriesByName.get(directoryName);
+  if (directory === undefined) {
+    const rootDirectory = await navigator.storage.getDirectory();
+    directory = await rootDirectory.getDirectoryHandle(directoryName, { create: true });
+    directoriesByName.set(directoryName, directory);
+  }
+  return directory;
 }
 
 export async function listOpfsFileNames(directoryName: string): Promise<string[]> {

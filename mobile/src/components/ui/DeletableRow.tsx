@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -27,16 +27,20 @@ export function DeletableRow({ itemName, onPress, onDelete, children }: Deletabl
   // The delete button mounts on the first drag, which keeps long lists cheap to render.
   const [hasDragged, setHasDragged] = useState(false);
 
-  const startDrag = () => {
+  // Swipeable rebuilds its gestures whenever one of these four callbacks changes.
+  const markOpen = useCallback(() => setIsOpen(true), []);
+  const markClosed = useCallback(() => setIsOpen(false), []);
+  const startDrag = useCallback(() => {
     isDraggingRef.current = true;
     setHasDragged(true);
-  };
+  }, []);
   // A fully dragged row settles before that onPress fires, so the flag is cleared in a later task.
-  const endDrag = () => {
+  const endDrag = useCallback(() => {
     setTimeout(() => {
       isDraggingRef.current = false;
     });
-  };
+  }, []);
+
   const handlePress = () => {
     if (isDraggingRef.current) {
       return;
@@ -72,8 +76,8 @@ export function DeletableRow({ itemName, onPress, onDelete, children }: Deletabl
       renderRightActions={hasDragged ? renderDeleteButton : renderSpacer}
       onSwipeableOpenStartDrag={startDrag}
       onSwipeableCloseStartDrag={startDrag}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableWillOpen={markOpen}
+      onSwipeableWillClose={markClosed}
       onSwipeableOpen={endDrag}
       onSwipeableClose={endDrag}
     >

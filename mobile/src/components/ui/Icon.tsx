@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import type { ColorToken } from './palette';
 import { usePalette } from './usePalette';
@@ -12,6 +13,6 @@ interface IconProps {
 }
 
 /** A decorative icon. The enclosing control carries the accessible label. */
-export function Icon({ name, size = 20, color = 'accent' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'accent' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+});

@@ -5,7 +5,10 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { usePalette } from './usePalette';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'maxLength'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'autoFocus' | 'maxLength' | 'onFocus'
+> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;

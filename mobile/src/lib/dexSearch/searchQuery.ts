@@ -73,3 +73,10 @@ export function parseSearchQuery(rawText: string, now: Date, knownNames: string[
     ambiguousWord: isAmbiguous ? phraseText : undefined,
   };
 }
+
+/** Parses sample phrases, so that the user's first search does not wait for chrono to compile. */
+export function warmUpSearchParser(now: Date): void {
+  for (const text of ['15 april 2026', '3 months ago', 'last spring']) {
+    parseSearchQuery(text, now, []);
+  }
+}
