@@ -15,7 +15,7 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps) {
       onChange={({ target }) =>
         onChange(isTime && target.value !== '' ? `${target.value}:00` : target.value)
       }
-      className="min-h-11 w-full rounded-lg border border-outline bg-surface px-3 py-2 text-base font-[-apple-system,Segoe_UI,Roboto,Arial,sans-serif] text-main"
+      className="min-h-11 w-full rounded-lg border border-outline bg-surface px-3 py-2 text-base text-main"
       style={{ colorScheme }}
     />
   );
