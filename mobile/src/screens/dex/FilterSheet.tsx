@@ -61,14 +61,14 @@ function FilterFields({ filters, onChange }: FilterFieldsProps) {
       <SectionHeader title={t('dex.filters.dates')} />
       <View className="flex-row flex-wrap gap-2 px-4">
         <DateField
-          className="grow basis-36"
+          className="grow basis-[9rem]"
           mode="date"
           label={t('dex.filters.from')}
           value={fromDate}
           onChange={(date) => updateFilters({ fromDate: date })}
         />
         <DateField
-          className="grow basis-36"
+          className="grow basis-[9rem]"
           mode="date"
           label={t('dex.filters.to')}
           value={toDate}

@@ -98,7 +98,7 @@ export function EntryEditor({ form }: { form: EntryForm }) {
         />
         <View className="flex-row flex-wrap gap-2">
           <DateField
-            className="grow basis-40"
+            className="grow basis-[10rem]"
             mode="date"
             label={t('dex.form.date')}
             value={values.date}
@@ -106,7 +106,7 @@ export function EntryEditor({ form }: { form: EntryForm }) {
             onChange={(date) => updateValues({ date })}
           />
           <DateField
-            className="grow basis-28"
+            className="grow basis-[7rem]"
             mode="time"
             label={t('dex.form.time')}
             value={values.time}
