@@ -7,7 +7,7 @@ import type { EntrySummary } from '~/lib/entry';
 import { getPhotoFileName } from '~/lib/photo';
 import { createSerialQueue } from '~/lib/serialQueue';
 import { getDisplayedStreak, type Streak, toLocalTime } from '~/lib/streak';
-import { getDisplayName } from '~/lib/taxon';
+import { getDisplayName, hasItalicScientificName } from '~/lib/taxon';
 import { formatCalendarDate } from '~/lib/wallClock';
 import type { WidgetContent, WidgetState } from '~/lib/widgetContent';
 import { updateWidgets } from '~/platform/widgets';
@@ -37,7 +37,7 @@ function createContent(entry: EntrySummary | undefined, dayCount: number): Widge
   return {
     ...streakContent,
     title: getDisplayName(taxon),
-    isTitleItalic: taxon.commonName === null && ['genus', 'species'].includes(taxon.rank),
+    isTitleItalic: taxon.commonName === null && hasItalicScientificName(taxon),
     caption: formatCalendarDate(entry.observedAt),
     url: `spoorbook://entry/${entry.id}`,
   };
