@@ -5,8 +5,8 @@ import { getDisplayName } from '~/lib/taxon';
 import { getVerdict, toPercent, type Verdict } from '~/lib/verdict';
 import { showNotification } from '~/platform/notifications';
 
+import { logUnexpectedError } from './errorMessages';
 import { checkFollowsIfDue } from './followChecks';
-import { logUnexpectedError } from './followSync';
 import { sendDueJobs } from './jobSender';
 import { usePreferenceStore } from './preferences';
 import { openStorage } from './startup';

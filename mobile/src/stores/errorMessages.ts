@@ -28,3 +28,10 @@ export function showErrorToast(error: unknown): void {
     message: `${t(`common.errors.${category}.title`)}. ${t(`common.errors.${category}.hint`)}`,
   });
 }
+
+/** Handles the error of an automatic task. A failed request is retried later. */
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof RequestError)) {
+    console.error(error);
+  }
+}

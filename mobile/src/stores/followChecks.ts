@@ -17,7 +17,8 @@ import { showNotification } from '~/platform/notifications';
 
 import { getApiClients } from './apiClients';
 import { commitChange } from './changes';
-import { enqueueFollowTask, logUnexpectedError, sendFollowChanges } from './followSync';
+import { logUnexpectedError } from './errorMessages';
+import { enqueueFollowTask, sendFollowChanges } from './followSync';
 import { getInstallIdForRequest } from './installId';
 import { useNetworkStore } from './network';
 import { startRetryLoop } from './retryLoop';

@@ -12,6 +12,7 @@ import { createSerialQueue } from '~/lib/serialQueue';
 
 import { getApiClients } from './apiClients';
 import { commitChange } from './changes';
+import { logUnexpectedError } from './errorMessages';
 import { getInstallIdForRequest } from './installId';
 import { useNetworkStore } from './network';
 import { getWipeSignal } from './wipeSignal';
@@ -36,13 +37,6 @@ export function enqueueFollowTask(task: (signal: AbortSignal) => Promise<void>):
       }
     }
   });
-}
-
-/** Handles the error of an automatic task. A failed request is retried later. */
-export function logUnexpectedError(error: unknown): void {
-  if (!(error instanceof RequestError)) {
-    console.error(error);
-  }
 }
 
 async function sendFollow(follow: Follow, installId: string): Promise<FollowSyncState> {

@@ -3,8 +3,8 @@ import { scheduleBackgroundTask } from '~/platform/backgroundTask';
 import { cacheAppForOfflineUse } from '~/platform/offlineCache';
 
 import { startDayRolloverMonitor } from './dayRollover';
+import { logUnexpectedError } from './errorMessages';
 import { startFollowChecks } from './followChecks';
-import { logUnexpectedError } from './followSync';
 import { startIdentifyServices } from './identifyServices';
 import { loadNetworkState, startNetworkMonitor } from './network';
 import { loadPreferences } from './preferences';

@@ -14,7 +14,7 @@ import { updateWidgets } from '~/platform/widgets';
 
 import { subscribeToChanges } from './changes';
 import { loadLatestEntry } from './dex';
-import { logUnexpectedError } from './followSync';
+import { logUnexpectedError } from './errorMessages';
 
 /** Keeps an earlier refresh from finishing after a later one, such as the one after a wipe. */
 const enqueueRefresh = createSerialQueue();

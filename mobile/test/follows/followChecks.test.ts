@@ -5,9 +5,10 @@ import { deleteDatabase } from '~/db/database';
 import { isCheckDue } from '~/lib/follow';
 import { RequestError } from '~/lib/requestError';
 import { getApiClients } from '~/stores/apiClients';
+import { logUnexpectedError } from '~/stores/errorMessages';
 import { checkFollowsIfDue, checkFollowsNow, refreshFollow } from '~/stores/followChecks';
 import { createFollow, loadFollows, loadUnreadRecordCount, markFollowRead } from '~/stores/follows';
-import { logUnexpectedError, syncFollows } from '~/stores/followSync';
+import { syncFollows } from '~/stores/followSync';
 import { updatePreferences } from '~/stores/preferences';
 
 import { BADGER, RED_FOX } from '../../../dev/stand-ins/taxa';
