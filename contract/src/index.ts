@@ -9,3 +9,4 @@ export * from './measurement';
 export * from './records';
 export * from './searchText';
 export * from './taxon';
+export * from './taxonGroup';

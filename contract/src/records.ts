@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { gridLatitudeSchema, gridLongitudeSchema, radiusKmSchema } from './grid';
 import { createNumberParameter } from './parameters';
 import { taxonSchema } from './taxon';
+import { TAXON_GROUPS } from './taxonGroup';
 
 const yearParameter = createNumberParameter(z.int().min(1000).max(9999));
 const monthParameter = createNumberParameter(z.int().min(1).max(12));
@@ -49,6 +50,7 @@ export const exploreQuerySchema = z.object({
   lat: createNumberParameter(gridLatitudeSchema),
   lon: createNumberParameter(gridLongitudeSchema),
   radiusKm: createNumberParameter(radiusKmSchema),
+  group: z.enum(TAXON_GROUPS).optional(),
 });
 export type ExploreQuery = z.infer<typeof exploreQuerySchema>;
 

@@ -1,10 +1,11 @@
-import type {
-  ExploreQuery,
-  ExploreResponse,
-  Position,
-  RecordsQuery,
-  RecordsResponse,
-  Taxon,
+import {
+  type ExploreQuery,
+  type ExploreResponse,
+  getTaxonGroup,
+  type Position,
+  type RecordsQuery,
+  type RecordsResponse,
+  type Taxon,
 } from '@spoorbook/contract';
 
 import { getDistanceMetres } from '~/lib/geometry';
@@ -74,6 +75,7 @@ export function getSampleRecords(
 export function exploreSampleRecords({
   month,
   radiusKm,
+  group,
   ...centre
 }: ExploreQuery): ExploreResponse {
   const inArea = SAMPLE_RECORDS.filter(
@@ -85,6 +87,7 @@ export function exploreSampleRecords({
     recordCount: sumCounts(inMonth.filter((records) => records.taxon === taxon)),
   }))
     .filter(({ recordCount }) => recordCount > 0)
+    .filter(({ taxon }) => group === undefined || getTaxonGroup(taxon) === group)
     .sort((first, second) => second.recordCount - first.recordCount);
   return {
     taxa,

@@ -12,6 +12,7 @@ import { listDatasetCredits } from '../db/datasets';
 import { coarsenToPoints } from '../db/mapCoarsening';
 import { getTaxonMap } from '../db/recordMaps';
 import { getTaxaByKey } from '../db/taxa';
+import { filterCountsByGroup } from '../db/taxonGroups';
 
 export const MAX_EXPLORE_TAXA = 200;
 
@@ -34,11 +35,12 @@ export async function getTaxonRecords(
 
 export async function exploreArea(
   pool: pg.Pool,
-  { month, lat, lon, radiusKm }: ExploreQuery,
+  { month, lat, lon, radiusKm, group }: ExploreQuery,
 ): Promise<ExploreResponse> {
   const circle = { centre: { lat, lon }, radiusKm };
   const { taxonCounts, datasetKeys } = await getAreaRecords(pool, circle, month);
-  const listedCounts = taxonCounts.slice(0, MAX_EXPLORE_TAXA);
+  const matchingCounts = group ? await filterCountsByGroup(pool, taxonCounts, group) : taxonCounts;
+  const listedCounts = matchingCounts.slice(0, MAX_EXPLORE_TAXA);
   const taxaByKey = await getTaxaByKey(
     pool,
     listedCounts.map(({ taxonKey }) => taxonKey),
@@ -49,7 +51,7 @@ export async function exploreArea(
       const taxon = taxaByKey.get(taxonKey);
       return taxon === undefined ? [] : [{ taxon, recordCount }];
     }),
-    taxonCount: taxonCounts.length,
+    taxonCount: matchingCounts.length,
     hasAreaRecords:
       taxonCounts.length > 0 || (await countAreaRecordsByTaxon(pool, circle)).length > 0,
     credits: await listDatasetCredits(pool, datasetKeys),

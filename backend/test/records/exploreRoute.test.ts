@@ -8,6 +8,8 @@ import { MAX_EXPLORE_TAXA } from '../../src/services/records';
 const testApp = setUpRecordsApp();
 
 const WOLF = { species: 'Canis lupus' };
+const ADDER = { species: 'Vipera berus' };
+const EARTHWORM = { species: 'Lumbricus terrestris' };
 
 describe('GET /explore', () => {
   it('sorts the species of the month by record count', async () => {
@@ -71,10 +73,47 @@ describe('GET /explore', () => {
     expect([taxa.length, taxonCount]).toEqual([MAX_EXPLORE_TAXA, MAX_EXPLORE_TAXA + 5]);
   });
 
-  it.each([{ lat: 52.52 }, { radiusKm: 201 }, { month: 0 }])('rejects %o', async (override) => {
-    await request(testApp.app)
-      .get('/explore')
-      .query({ month: 5, lat: 52.5, lon: 13.4, radiusKm: 50, ...override })
-      .expect(400);
+  it.each([
+    ['mammals', 'Canis lupus'],
+    ['reptiles', 'Vipera berus'],
+    ['other', 'Lumbricus terrestris'],
+  ])('lists and counts only the group %s', async (group, expectedName) => {
+    await importRecords(testApp.pool, [WOLF, ADDER, EARTHWORM]);
+
+    expect(await getExplore(testApp, { group })).toMatchObject({
+      counts: [[expectedName, 1]],
+      taxonCount: 1,
+    });
   });
+
+  it('filters by group before it truncates the list', async () => {
+    const { rows: commonSpecies } = await testApp.pool.query(
+      `SELECT scientific_name AS species FROM taxa WHERE rank = 'species' ORDER BY 1 LIMIT $1`,
+      [MAX_EXPLORE_TAXA],
+    );
+    await importRecords(testApp.pool, [...commonSpecies, ...commonSpecies, ADDER]);
+
+    const { counts } = await getExplore(testApp, { group: 'reptiles' });
+
+    expect(counts).toContainEqual(['Vipera berus', 1]);
+  });
+
+  it('reports records of the area in another group', async () => {
+    await importRecords(testApp.pool, [WOLF]);
+
+    expect(await getExplore(testApp, { group: 'birds' })).toMatchObject({
+      taxa: [],
+      hasAreaRecords: true,
+    });
+  });
+
+  it.each([{ lat: 52.52 }, { radiusKm: 201 }, { month: 0 }, { group: 'plants' }])(
+    'rejects %o',
+    async (override) => {
+      await request(testApp.app)
+        .get('/explore')
+        .query({ month: 5, lat: 52.5, lon: 13.4, radiusKm: 50, ...override })
+        .expect(400);
+    },
+  );
 });

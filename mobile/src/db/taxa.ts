@@ -1,7 +1,6 @@
-import { normalizeSearchText, type Taxon } from '@spoorbook/contract';
+import { getTaxonGroup, normalizeSearchText, type Taxon } from '@spoorbook/contract';
 
 import { findTaxonAtRank } from '~/lib/taxon';
-import { getTaxonGroup } from '~/lib/taxonGroup';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
 /** Every table with a `taxon_id` foreign key. */

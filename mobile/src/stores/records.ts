@@ -1,4 +1,9 @@
-import type { ExploreResponse, RecordsQuery, RecordsResponse } from '@spoorbook/contract';
+import type {
+  ExploreResponse,
+  RecordsQuery,
+  RecordsResponse,
+  TaxonGroup,
+} from '@spoorbook/contract';
 
 import { writeDatabase } from '~/db/database';
 import { findFetchedRecords, saveFetchedRecords } from '~/db/records';
@@ -30,9 +35,10 @@ export function fetchFilteredRecords(
 export function fetchAreaTaxa(
   { centre, radiusKm }: Area,
   month: number,
+  group: TaxonGroup | undefined,
   signal: AbortSignal,
 ): Promise<ExploreResponse> {
   return sendIfOnline(() =>
-    getApiClients().species.exploreArea({ month, ...centre, radiusKm }, signal),
+    getApiClients().species.exploreArea({ month, ...centre, radiusKm, group }, signal),
   );
 }

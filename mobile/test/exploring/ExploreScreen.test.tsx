@@ -71,6 +71,23 @@ it('filters the list by group', async () => {
   expect(screen.queryByText('Red Fox')).toBeNull();
 });
 
+it('requests the selected group from the backend', async () => {
+  await renderLondon();
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Birds' }));
+  await screen.findByText('Grey Heron');
+
+  expect(getRequests('exploreArea').at(-1)).toMatchObject({ group: 'birds' });
+});
+
+it('explains a group without records', async () => {
+  await renderLondon();
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Fish' }));
+
+  expect(await screen.findByText(/No records of this group/)).toBeOnTheScreen();
+});
+
 it.each([
   [
     'a truncated list',

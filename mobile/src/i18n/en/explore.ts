@@ -16,13 +16,17 @@ export const explore = {
   summary_one: '{{count, number}} kind of animal recorded in {{month}}, across all years',
   summary_other: '{{count, number}} kinds of animal recorded in {{month}}, across all years',
   truncatedSummary:
-    'Only the {{listedCount, number}} most recorded of {{count, number}} kinds of animal in {{month}} are listed. A smaller radius brings up rarer ones.',
+    'Only the {{listedCount, number}} most recorded of {{count, number}} kinds of animal in {{month}} are listed. A group or a smaller radius brings up rarer ones.',
   recordCount_one: '{{count, number}} record',
   recordCount_other: '{{count, number}} records',
   notInDex: 'Not in Dex',
   emptyMonth: {
     title: 'No records for {{month}}',
     hint: 'Spoorbook has records for this area, but none dated in this month. Try another month or a wider radius.',
+  },
+  emptyGroup: {
+    title: 'No records of this group for {{month}}',
+    hint: 'It may still live here. Try another group, another month or a wider radius.',
   },
   emptyArea: {
     title: 'No records for this area yet',

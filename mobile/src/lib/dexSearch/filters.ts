@@ -1,5 +1,6 @@
+import type { TaxonGroup } from '@spoorbook/contract';
+
 import type { Entry } from '../entry';
-import type { TaxonGroup } from '../taxonGroup';
 
 /** A typed place name, or the grid cell of the entries that have none. */
 export type Place = Pick<Entry, 'placeName' | 'position'>;

@@ -1,3 +1,4 @@
+import { TAXON_GROUPS } from '@spoorbook/contract';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Pill } from '~/components/ui/Pill';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { Sheet } from '~/components/ui/Sheet';
 import { type DexFilters, EMPTY_FILTERS } from '~/lib/dexSearch/filters';
-import { TAXON_GROUPS } from '~/lib/taxonGroup';
 import { toggleItem } from '~/lib/toggleItem';
 
 import { PlaceFilter } from './PlaceFilter';

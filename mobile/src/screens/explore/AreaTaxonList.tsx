@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ExploreResponse } from '@spoorbook/contract';
+import type { ExploreResponse, TaxonGroup } from '@spoorbook/contract';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -13,7 +13,6 @@ import { Text } from '~/components/ui/Text';
 import { useAsyncData } from '~/hooks/useAsyncData';
 import type { Area } from '~/lib/area';
 import { formatMonth } from '~/lib/months';
-import { getTaxonGroup, TAXON_GROUPS, type TaxonGroup } from '~/lib/taxonGroup';
 import { loadDexTaxonIds } from '~/stores/dex';
 import { fetchAreaTaxa } from '~/stores/records';
 
@@ -50,43 +49,45 @@ function AreaPreview({ area, onChangeArea }: Omit<AreaTaxonListProps, 'month'>) 
 /** Lists the taxa recorded in `area` during `month` of any year, most recorded first. */
 export function AreaTaxonList({ area, month, onChangeArea }: AreaTaxonListProps) {
   const { t } = useTranslation();
+  const [group, setGroup] = useState<TaxonGroup>();
   const state = useAsyncData(
-    useCallback((signal: AbortSignal) => fetchAreaTaxa(area, month, signal), [area, month]),
+    useCallback(
+      (signal: AbortSignal) => fetchAreaTaxa(area, month, group, signal),
+      [area, month, group],
+    ),
   );
   const dexTaxonIds = useAsyncData(loadDexTaxonIds, ['entries', 'taxa']).data;
-  const [preferredGroup, setPreferredGroup] = useState<TaxonGroup>();
 
   const response = state.isStale ? undefined : state.data;
-  const rows = (response?.taxa ?? []).map((row) => ({ ...row, group: getTaxonGroup(row.taxon) }));
-  const groups = TAXON_GROUPS.filter((group) => rows.some((row) => row.group === group));
-  const selectedGroup = groups.find((group) => group === preferredGroup);
+  const rows = response?.taxa ?? [];
   const monthName = formatMonth(month);
 
   const header = (
     <>
       <AreaPreview area={area} onChangeArea={onChangeArea} />
+      {state.data?.hasAreaRecords !== false && (
+        <GroupFilter selectedGroup={group} onSelect={setGroup} />
+      )}
       {response && rows.length > 0 && (
-        <>
-          <GroupFilter groups={groups} selectedGroup={selectedGroup} onSelect={setPreferredGroup} />
-          <Text variant="caption" className="px-4 pb-2">
-            {response.taxonCount > rows.length
-              ? t('explore.truncatedSummary', {
-                  listedCount: rows.length,
-                  count: response.taxonCount,
-                  month: monthName,
-                })
-              : t('explore.summary', { count: rows.length, month: monthName })}
-          </Text>
-        </>
+        <Text variant="caption" className="px-4 pb-2">
+          {response.taxonCount > rows.length
+            ? t('explore.truncatedSummary', {
+                listedCount: rows.length,
+                count: response.taxonCount,
+                month: monthName,
+              })
+            : t('explore.summary', { count: rows.length, month: monthName })}
+        </Text>
       )}
     </>
   );
+  const emptyReason = group ? 'emptyGroup' : 'emptyMonth';
   const renderEmptyResponse = ({ hasAreaRecords }: ExploreResponse) =>
     hasAreaRecords ? (
       <EmptyState
         icon="calendar-outline"
-        title={t('explore.emptyMonth.title', { month: monthName })}
-        hint={t('explore.emptyMonth.hint')}
+        title={t(`explore.${emptyReason}.title`, { month: monthName })}
+        hint={t(`explore.${emptyReason}.hint`)}
       />
     ) : (
       <EmptyState
@@ -99,7 +100,7 @@ export function AreaTaxonList({ area, month, onChangeArea }: AreaTaxonListProps)
 
   return (
     <FlashList
-      data={rows.filter(({ group }) => selectedGroup === undefined || group === selectedGroup)}
+      data={rows}
       keyExtractor={({ taxon }) => taxon.id}
       // A new month or group reorders the rows, and the list must not scroll to follow one.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,17 +1,16 @@
+import { TAXON_GROUPS, type TaxonGroup } from '@spoorbook/contract';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Pill } from '~/components/ui/Pill';
-import type { TaxonGroup } from '~/lib/taxonGroup';
 
 interface GroupFilterProps {
-  groups: TaxonGroup[];
   /** Undefined selects every group. */
   selectedGroup: TaxonGroup | undefined;
   onSelect: (group: TaxonGroup | undefined) => void;
 }
 
-export function GroupFilter({ groups, selectedGroup, onSelect }: GroupFilterProps) {
+export function GroupFilter({ selectedGroup, onSelect }: GroupFilterProps) {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -21,7 +20,7 @@ export function GroupFilter({ groups, selectedGroup, onSelect }: GroupFilterProp
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="gap-2 px-4 pt-1"
     >
-      {[undefined, ...groups].map((group, index) => (
+      {[undefined, ...TAXON_GROUPS].map((group, index) => (
         <Pill
           key={index}
           role="radio"

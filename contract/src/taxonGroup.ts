@@ -1,4 +1,4 @@
-import type { Taxon } from '@spoorbook/contract';
+import type { Taxon } from './taxon';
 
 export const TAXON_GROUPS = [
   'birds',
@@ -15,7 +15,7 @@ export const TAXON_GROUPS = [
 export type TaxonGroup = (typeof TAXON_GROUPS)[number];
 
 /** Checklists disagree on some class names, so a group lists each name in use. */
-const ANCESTOR_NAMES_BY_GROUP: Record<TaxonGroup, string[]> = {
+export const ANCESTOR_NAMES_BY_GROUP: Record<TaxonGroup, string[]> = {
   birds: ['Aves'],
   mammals: ['Mammalia'],
   reptiles: ['Reptilia', 'Squamata', 'Testudines', 'Crocodylia'],
