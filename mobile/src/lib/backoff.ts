@@ -5,6 +5,8 @@ import type { RequestFailure } from './requestError';
 
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const MIN_MODEL_LOADING_DELAY_MS = 3000;
+/** Long, because regaining internet access sends the Job at once. */
+const NO_INTERNET_DELAY_MS = 600_000;
 
 /** Keeps a mistaken Retry-After header from overflowing a timer or suspending a Job for ever. */
 const MAX_RETRY_AFTER_MS = 24 * 60 * 60 * 1000;
@@ -20,6 +22,16 @@ function getErrorCode({ status = 0, code }: RequestFailure): JobErrorCode {
     return 'busy';
   }
   return status >= 400 && status < 500 ? 'rejected' : 'unreachable';
+}
+
+/** Returns the schedule of a Job that got no response at `now` on a network without internet. */
+export function getScheduleWithoutInternet(attempts: number, now: number): JobSchedule {
+  return {
+    ...INITIAL_SCHEDULE,
+    attempts,
+    errorCode: 'noInternet',
+    nextAttemptAt: now + NO_INTERNET_DELAY_MS,
+  };
 }
 
 /** Returns the schedule of a Job whose send failed at `now` while the device was online. */

@@ -7,6 +7,7 @@ export type JobStatus = 'queued' | 'sending' | 'done' | 'failed';
 
 export type JobErrorCode =
   | 'unreachable'
+  | 'noInternet'
   | 'busy'
   | 'modelLoading'
   | 'modelUnavailable'
@@ -68,7 +69,8 @@ export const INITIAL_SCHEDULE: JobSchedule = {
   errorMessage: null,
 };
 
-/** True if the Job has failed, or is waiting after a failed attempt. */
-export function isRetryable({ status, attempts }: JobSchedule): boolean {
-  return status === 'failed' || (status === 'queued' && attempts > 0);
+/** True if the Job has failed, or is waiting after a failed send. */
+export function isRetryable({ status, attempts, errorCode }: JobSchedule): boolean {
+  const hasFailedSend = attempts > 0 || errorCode === 'noInternet';
+  return status === 'failed' || (status === 'queued' && hasFailedSend);
 }

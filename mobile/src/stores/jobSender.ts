@@ -3,7 +3,7 @@ import type { IdentifyResponse } from '@spoorbook/contract';
 import { writeDatabase } from '~/db/database';
 import { findJob } from '~/db/jobs';
 import { claimDueJob, saveJobResponse, updateJobSchedule } from '~/db/jobSchedules';
-import { getScheduleAfterFailure } from '~/lib/backoff';
+import { getScheduleAfterFailure, getScheduleWithoutInternet } from '~/lib/backoff';
 import { INITIAL_SCHEDULE, type Job, type JobSchedule } from '~/lib/job';
 import { RequestError } from '~/lib/requestError';
 import { createSerialQueue } from '~/lib/serialQueue';
@@ -57,9 +57,13 @@ async function getScheduleAfterError(
     // The connectivity event can arrive after the failure, and a background task receives none.
     await loadNetworkState();
   }
-  return signal.aborted || (!hasResponse && !isOnline())
-    ? { ...INITIAL_SCHEDULE, attempts }
-    : getScheduleAfterFailure(attempts, error.failure, Date.now());
+  if (signal.aborted || (!hasResponse && !isOnline())) {
+    return { ...INITIAL_SCHEDULE, attempts };
+  }
+  if (!hasResponse && !useNetworkStore.getState().isInternetReachable) {
+    return getScheduleWithoutInternet(attempts, Date.now());
+  }
+  return getScheduleAfterFailure(attempts, error.failure, Date.now());
 }
 
 async function sendJob(job: Job, signal: AbortSignal): Promise<SendOutcome> {

@@ -1,21 +1,26 @@
 import { create } from 'zustand';
 
-import { readIsOnline, subscribeToConnectivity } from '~/platform/network';
+import { type Connectivity, readConnectivity, subscribeToConnectivity } from '~/platform/network';
 
-export const useNetworkStore = create(() => ({ isOnline: true }));
+export const useNetworkStore = create<Connectivity>(() => ({
+  isOnline: true,
+  isInternetReachable: true,
+}));
 
 export async function loadNetworkState(): Promise<void> {
-  useNetworkStore.setState({ isOnline: await readIsOnline() });
+  useNetworkStore.setState(await readConnectivity());
 }
 
 export function startNetworkMonitor(): () => void {
-  return subscribeToConnectivity((isOnline) => useNetworkStore.setState({ isOnline }));
+  return subscribeToConnectivity((connectivity) => useNetworkStore.setState(connectivity));
 }
 
-/** Calls `listener` each time the device goes from offline to online. */
+/** Calls `listener` each time the device gains a network, or its network gains internet access. */
 export function subscribeToReconnect(listener: () => void): () => void {
   return useNetworkStore.subscribe((state, previousState) => {
-    if (state.isOnline && !previousState.isOnline) {
+    const hasGainedNetwork = state.isOnline && !previousState.isOnline;
+    const hasGainedInternet = state.isInternetReachable && !previousState.isInternetReachable;
+    if (hasGainedNetwork || hasGainedInternet) {
       listener();
     }
   });

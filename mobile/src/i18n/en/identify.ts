@@ -91,6 +91,7 @@ export const identify = {
     sending: 'Your photos are analysed, not kept.',
     nextTry: 'Next try at {{time}}.',
     unreachable: 'Spoorbook didn’t answer.',
+    noInternet: 'This network has no internet.',
     busy: 'Spoorbook is busy.',
     modelLoading: 'The model is getting ready. This will be identified as soon as it is.',
     modelUnavailable: 'This server has no identification model yet.',

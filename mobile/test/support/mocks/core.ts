@@ -15,7 +15,7 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: () => ({ remove: () => undefined }),
 }));
 
