@@ -1,4 +1,5 @@
-import { parseCommandLine, runImportCommand } from './importCommand';
+import { parseCommandLine } from './commandLine';
+import { runImportCommand } from './importCommand';
 import { runEntryPoint } from '../configurationError';
 
 const DOWNLOAD_URLS = [

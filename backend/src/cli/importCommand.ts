@@ -1,9 +1,6 @@
-import { parseArgs, type ParseArgsConfig } from 'node:util';
-
 import type pg from 'pg';
 
-import { formatError, formatImportReport, formatRowCounts } from './importReport';
-import { ConfigurationError } from '../configurationError';
+import { formatImportReport, formatRowCounts } from './importReport';
 import { createPool } from '../db/pool';
 import type { ImportOptions } from '../importers/importer';
 import { type FileReport, runImport } from '../importers/runImport';
@@ -12,19 +9,6 @@ import { prepareDatabase } from '../prepareDatabase';
 import { parseSettings } from '../settings';
 
 const PROGRESS_INTERVAL_MS = 5000;
-
-/** Parses the process's arguments. Prints `usage` for --help and for an invalid argument. */
-export function parseCommandLine<Config extends ParseArgsConfig>(config: Config, usage: string) {
-  if (process.argv.includes('--help')) {
-    console.log(usage);
-    process.exit(0);
-  }
-  try {
-    return parseArgs(config);
-  } catch (error) {
-    throw new ConfigurationError(`${formatError(error)}\n\n${usage}`);
-  }
-}
 
 /** Connects to DATABASE_URL, and brings its schema and starter catalogue up to date. */
 export async function openDatabase(): Promise<pg.Pool> {

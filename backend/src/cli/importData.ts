@@ -1,4 +1,5 @@
-import { parseCommandLine, runImportCommand } from './importCommand';
+import { parseCommandLine } from './commandLine';
+import { runImportCommand } from './importCommand';
 import { ConfigurationError, runEntryPoint } from '../configurationError';
 
 const USAGE = `Usage: npm run data:import -- [OPTION…] PATH…
