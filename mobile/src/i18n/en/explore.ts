@@ -26,7 +26,7 @@ export const explore = {
   },
   emptyGroup: {
     title: 'No records of this group for {{month}}',
-    hint: 'It may still live here. Try another group, another month or a wider radius.',
+    hint: 'These animals may still live here. Try another group, another month or a wider radius.',
   },
   emptyArea: {
     title: 'No records for this area yet',
