@@ -1,6 +1,6 @@
 import type { Rank } from '@spoorbook/contract';
 
-import type { Queryable } from './pool';
+import { type Queryable, querySingleRow } from './pool';
 
 export interface CatalogueTaxon {
   readonly key: number;
@@ -25,15 +25,12 @@ interface CatalogueState {
   lastKey: number;
 }
 
-export async function getCatalogueState(db: Queryable): Promise<CatalogueState> {
-  const { rows } = await db.query<CatalogueState>(
+export function getCatalogueState(db: Queryable): Promise<CatalogueState> {
+  return querySingleRow(
+    db,
     `SELECT revision, starter_checksum AS "starterChecksum", last_value::integer AS "lastKey"
      FROM catalogue_state, taxa_taxon_key_seq`,
   );
-  if (rows[0] === undefined) {
-    throw new Error('catalogue_state has no row');
-  }
-  return rows[0];
 }
 
 /** Makes the current transaction the only writer of imported data. Readers are not blocked. */

@@ -5,6 +5,7 @@ import type { Conclusion } from '~/lib/verdict';
 import type { SqlExecutor } from '~/platform/sqliteTypes';
 
 import { type CroppedPhotoRow, type PositionColumns, toCroppedPhoto, toPosition } from './photos';
+import { querySingleRow } from './singleRow';
 
 export type JobInput = Pick<Job, 'photos' | 'position' | 'entryId'>;
 
@@ -60,14 +61,14 @@ export async function listJobSummaries(db: SqlExecutor): Promise<JobSummary[]> {
   }));
 }
 
-export async function countJobs(db: SqlExecutor): Promise<JobCounts> {
-  const [counts] = await db.query<JobCounts>(
+export function countJobs(db: SqlExecutor): Promise<JobCounts> {
+  return querySingleRow(
+    db,
     `SELECT count(*) FILTER (WHERE status IN ('queued', 'sending')) AS waiting,
        count(*) FILTER (WHERE status = 'failed') AS failed,
        count(*) FILTER (WHERE status = 'done' AND NOT is_read) AS unread
      FROM jobs`,
   );
-  return counts ?? { waiting: 0, failed: 0, unread: 0 };
 }
 
 export async function insertJob(

@@ -8,7 +8,7 @@ import { dismissAllNotifications } from '~/platform/notifications';
 import { createWipeMarker, deleteWipeMarker, listWipeMarkers } from '~/platform/wipeMarkers';
 
 import { getApiClients } from './apiClients';
-import { useNewBadgeStore } from './badges';
+import { dismissNewBadges } from './badges';
 import { DATA_TOPICS, publishChange } from './changes';
 import { answerConfirmation } from './dialog';
 import { logUnexpectedError } from './errorMessages';
@@ -46,7 +46,7 @@ async function loadPendingStatus(): Promise<void> {
 function clearTransientState(): void {
   // Drops the toast without running its Undo or expiry callback.
   useToastStore.setState({ toast: null });
-  useNewBadgeStore.setState({ codes: [] });
+  dismissNewBadges();
   dismissRejections();
   answerConfirmation(false);
 }

@@ -6,6 +6,7 @@ import { SliderField } from '~/components/SliderField';
 import { Text } from '~/components/ui/Text';
 import type { NumberRange } from '~/lib/numberInput';
 import { type RecordFilter, setFilterYear, toYearLimits } from '~/lib/recordFilter';
+import { toggleItem } from '~/lib/toggleItem';
 
 interface FilterProps {
   filter: RecordFilter;
@@ -42,12 +43,8 @@ export function RecordFilterControls({
   onChange,
   yearRange,
 }: FilterProps & Pick<RecordsResponse, 'yearRange'>) {
-  const toggleMonth = (month: number) => {
-    const months = filter.months.includes(month)
-      ? filter.months.filter((selectedMonth) => selectedMonth !== month)
-      : [...filter.months, month];
-    onChange({ ...filter, months });
-  };
+  const toggleMonth = (month: number) =>
+    onChange({ ...filter, months: toggleItem(filter.months, month) });
   return (
     <>
       <MonthChips role="checkbox" selectedMonths={filter.months} onPress={toggleMonth} />
