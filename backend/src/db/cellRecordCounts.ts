@@ -119,7 +119,6 @@ export async function getAreaRecords(
 export async function countAreaRecordsByTaxon(
   db: Queryable,
   circle: Circle,
-  month?: number,
 ): Promise<TaxonRecordCount[]> {
-  return (await getAreaRecords(db, circle, month)).taxonCounts;
+  return (await getAreaRecords(db, circle)).taxonCounts;
 }
