@@ -1,3 +1,4 @@
+export const NOT_AN_ANIMAL = 'not an animal';
 export const UNKNOWN_SPECIES = 'species not in the catalogue';
 
 /** How many rows of a file were taken, and how many were skipped for each reason. */

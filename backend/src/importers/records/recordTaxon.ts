@@ -1,4 +1,5 @@
 import type { ImportContext } from '../importer';
+import { NOT_AN_ANIMAL } from '../rowCounts';
 import type { Row, Table } from '../tables/table';
 import { createLineageReader, findOrAddSpecies, isOutsideAnimalKingdom } from '../taxonomy/lineage';
 
@@ -43,7 +44,7 @@ export function createTaxonKeyReader(
     const { isOtherKingdom, taxonKey } =
       matchesByName.get(name)?.find((match) => match.kingdom === kingdom) ?? addMatch(row);
     if (isOtherKingdom) {
-      counts.addSkipped('not an animal');
+      counts.addSkipped(NOT_AN_ANIMAL);
     } else if (taxonKey === undefined) {
       counts.addSkippedExample('not identified as an animal species', name);
     }

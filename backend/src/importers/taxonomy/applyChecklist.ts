@@ -15,8 +15,8 @@ import { getEpithetStem, getGenusName, parseBinomial } from './scientificName';
 import type { CatalogueTaxon } from '../../db/catalogue';
 import type { ImportContext } from '../importer';
 import { requireDecodedText } from '../input/text';
+import { NOT_AN_ANIMAL } from '../rowCounts';
 
-export const NOT_AN_ANIMAL = 'not an animal';
 const NAME_IN_USE = 'synonym whose name belongs to another species';
 
 interface ChecklistImport {

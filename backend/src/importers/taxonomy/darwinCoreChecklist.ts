@@ -1,10 +1,10 @@
 import { RANKS } from '@spoorbook/contract';
 
-import { applyChecklist, NOT_AN_ANIMAL } from './applyChecklist';
+import { applyChecklist } from './applyChecklist';
 import type { NameUsage } from './checklist';
 import { createLineageReader, isOutsideAnimalKingdom } from './lineage';
 import { createTableImporter, type ImportContext } from '../importer';
-import { RowCounts } from '../rowCounts';
+import { NOT_AN_ANIMAL, RowCounts } from '../rowCounts';
 import type { Row, Table } from '../tables/table';
 
 /** Occurrence tables also have the columns of a checklist. */

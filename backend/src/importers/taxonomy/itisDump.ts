@@ -1,8 +1,8 @@
-import { applyChecklist, NOT_AN_ANIMAL } from './applyChecklist';
+import { applyChecklist } from './applyChecklist';
 import type { NameUsage } from './checklist';
 import type { ImportContext, Importer } from '../importer';
 import type { InputFile } from '../input/inputFile';
-import { RowCounts } from '../rowCounts';
+import { NOT_AN_ANIMAL, RowCounts } from '../rowCounts';
 import { createDelimitedSource } from '../tables/delimitedText';
 import { type Row, Table } from '../tables/table';
 
