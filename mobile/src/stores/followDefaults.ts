@@ -2,18 +2,12 @@ import type { Taxon } from '@spoorbook/contract';
 
 import { readDatabase } from '~/db/database';
 import { findTaxon } from '~/db/taxa';
-import { type Area, DEFAULT_RADIUS_KM } from '~/lib/area';
+import type { Area } from '~/lib/area';
 
-import { loadLastArea } from './lastArea';
-import { readDevicePosition } from './location';
+import { loadStartingArea } from './lastArea';
 import { loadTaxonDetails } from './taxonDetails';
 
-async function findAreaAroundDevice(): Promise<Area | undefined> {
-  const centre = await readDevicePosition();
-  return centre === null ? undefined : { centre, radiusKm: DEFAULT_RADIUS_KM };
-}
-
-/** The area is the last one picked, else the device's if location is on. A cached taxon works offline. */
+/** Works offline if the taxon is cached. */
 export async function loadFollowDefaults(
   taxonId: string,
   signal: AbortSignal,
@@ -21,6 +15,6 @@ export async function loadFollowDefaults(
   const cachedTaxon = await readDatabase((db) => findTaxon(db, taxonId));
   return {
     taxon: cachedTaxon ?? (await loadTaxonDetails(taxonId, signal)).taxon,
-    area: (await loadLastArea()) ?? (await findAreaAroundDevice()),
+    area: await loadStartingArea(),
   };
 }
