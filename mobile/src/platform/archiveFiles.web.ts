@@ -1,4 +1,5 @@
 import type { ExportFile, PickedArchive } from './archiveFileTypes';
+import { chooseFiles } from './fileInput';
 import { getOpfsDirectory, listOpfsFileNames } from './opfs';
 
 const DIRECTORY_NAME = 'archives';
@@ -25,20 +26,7 @@ export async function createExportFile(fileName: string): Promise<ExportFile> {
 }
 
 export async function pickArchive(signal: AbortSignal): Promise<PickedArchive | undefined> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = '.zip,application/zip';
-  input.hidden = true;
-  // A detached input can be garbage-collected while its dialog is open.
-  document.body.append(input);
-  await new Promise((resolve) => {
-    input.addEventListener('change', resolve);
-    input.addEventListener('cancel', resolve);
-    signal.addEventListener('abort', resolve);
-    input.click();
-  });
-  input.remove();
-  const file = input.files?.[0];
+  const [file] = await chooseFiles({ accept: '.zip,application/zip', multiple: false }, signal);
   return (
     file && {
       name: file.name,
