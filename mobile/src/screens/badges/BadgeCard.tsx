@@ -6,7 +6,7 @@ import { Card } from '~/components/ui/Card';
 import { ProgressBar } from '~/components/ui/ProgressBar';
 import { Text } from '~/components/ui/Text';
 import type { BadgeProgress } from '~/lib/badge';
-import { formatCalendarDate, toCalendarDate } from '~/lib/wallClock';
+import { formatInstantDate } from '~/lib/instant';
 
 export function BadgeCard({ badge }: { badge: BadgeProgress }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function BadgeCard({ badge }: { badge: BadgeProgress }) {
         </View>
       ) : (
         <Text variant="caption" className="mt-2 text-center font-semibold text-link">
-          {t('badges.earnedOn', { date: formatCalendarDate(toCalendarDate(new Date(earnedAt))) })}
+          {t('badges.earnedOn', { date: formatInstantDate(earnedAt) })}
         </Text>
       )}
     </Card>

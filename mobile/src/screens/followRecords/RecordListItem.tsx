@@ -7,8 +7,8 @@ import { Icon } from '~/components/ui/Icon';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { Text } from '~/components/ui/Text';
 import { type Follow, type FollowBatch, formatRecordDate } from '~/lib/follow';
+import { formatInstantDate } from '~/lib/instant';
 import { formatPosition } from '~/lib/position';
-import { formatCalendarDate, toCalendarDate } from '~/lib/wallClock';
 
 type RecordItem = { key: string } & (
   | { kind: 'heading'; receivedAt: string }
@@ -56,7 +56,7 @@ export function RecordListItem({ item, follow }: { item: RecordItem; follow: Fol
   const { t } = useTranslation();
   switch (item.kind) {
     case 'heading': {
-      const date = formatCalendarDate(toCalendarDate(new Date(item.receivedAt)));
+      const date = formatInstantDate(item.receivedAt);
       return <SectionHeader title={t('follows.records.batchHeading', { date })} className="pt-3" />;
     }
     case 'record': {

@@ -1,5 +1,4 @@
 import { MAX_FOLLOWS_PER_INSTALL } from '@spoorbook/contract';
-import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,11 +6,10 @@ import { Button } from '~/components/ui/Button';
 import { Text } from '~/components/ui/Text';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useAsyncData } from '~/hooks/useAsyncData';
+import { formatInstantDateTime } from '~/lib/instant';
 import { checkFollowsNow, getLastFollowCheckTime } from '~/stores/followChecks';
 import { loadUnreadRecordCount } from '~/stores/follows';
 import { showToast } from '~/stores/toast';
-
-const CHECK_TIME_FORMAT = 'd MMM, HH:mm';
 
 export function CheckStatus({ followCount }: { followCount: number }) {
   const { t } = useTranslation();
@@ -35,7 +33,7 @@ export function CheckStatus({ followCount }: { followCount: number }) {
       />
       {lastCheckedAt !== undefined && (
         <Text variant="caption" className="text-center">
-          {t('follows.list.lastChecked', { time: format(lastCheckedAt, CHECK_TIME_FORMAT) })}
+          {t('follows.list.lastChecked', { time: formatInstantDateTime(lastCheckedAt) })}
         </Text>
       )}
       <Text variant="caption" className="text-center">

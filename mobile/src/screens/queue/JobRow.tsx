@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -7,13 +6,12 @@ import { IconButton } from '~/components/ui/IconButton';
 import { Text } from '~/components/ui/Text';
 import { useAsyncAction } from '~/hooks/useAsyncAction';
 import { useJobProgressText } from '~/hooks/useJobProgressText';
+import { formatInstantDateTime } from '~/lib/instant';
 import { isRetryable, type JobSummary } from '~/lib/job';
 import { getDisplayName } from '~/lib/taxon';
 import { type Conclusion, toPercent } from '~/lib/verdict';
 import { useRootNavigation } from '~/navigation/routes';
 import { cancelJob, confirmJobCancellation, retryJob } from '~/stores/jobs';
-
-const TIME_FORMAT = 'd MMM, HH:mm';
 
 function ResultSummary({ conclusion, isRead }: { conclusion: Conclusion; isRead: boolean }) {
   const { t } = useTranslation();
@@ -71,7 +69,7 @@ export function JobRow({ job }: { job: JobSummary }) {
           ) : (
             <ProgressSummary job={job} />
           )}
-          <Text variant="caption">{format(job.createdAt, TIME_FORMAT)}</Text>
+          <Text variant="caption">{formatInstantDateTime(job.createdAt)}</Text>
         </View>
       </Pressable>
       {isRetryable(job) && (
