@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LatinName } from './LatinName';
+import { TaxonName } from './TaxonName';
 import { StatusTag } from './ui/StatusTag';
 import { Text } from './ui/Text';
 
@@ -27,11 +28,7 @@ export function TaxonRow({ taxon, leading, caption, trailing }: TaxonRowProps) {
     <View className="flex-row items-center gap-3 px-4 py-3">
       {leading}
       <View className="flex-1">
-        {hasCommonName ? (
-          <Text variant="rowTitle">{taxon.commonName}</Text>
-        ) : (
-          <LatinName variant="rowTitle" taxon={taxon} />
-        )}
+        <TaxonName variant="rowTitle" taxon={taxon} />
         <Text variant="caption">
           {hasCommonName && <LatinName variant="caption" taxon={taxon} />}
           {hasCommonName && family && ' · '}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
-import { LatinName } from '~/components/LatinName';
 import { StoredPhoto } from '~/components/StoredPhoto';
+import { TaxonName } from '~/components/TaxonName';
 import { Card } from '~/components/ui/Card';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
@@ -35,13 +35,7 @@ export function DexTile({ index, taxon, photoId, caption, trailing, onPress }: D
           )}
         </View>
         <View className="px-3 py-2">
-          {taxon.commonName === null ? (
-            <LatinName variant="rowTitle" numberOfLines={2} taxon={taxon} />
-          ) : (
-            <Text variant="rowTitle" numberOfLines={2}>
-              {taxon.commonName}
-            </Text>
-          )}
+          <TaxonName variant="rowTitle" numberOfLines={2} taxon={taxon} />
           <View className="flex-row items-center gap-1">
             <Text variant="caption" className="flex-1">
               {caption}
