@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { DateInput } from './DateInput';
 import type { DateInputProps } from './dateInputTypes';
-import { FieldError } from './FieldError';
+import { FieldError } from './ui/FieldError';
 import { Text } from './ui/Text';
 
 interface DateFieldProps extends DateInputProps {

@@ -10,11 +10,11 @@ import { useNetworkStore } from '~/stores/network';
 import { cacheTaxon, searchTaxa, type TaxonSearchResult } from '~/stores/taxonSearch';
 
 import { AsyncContent } from './AsyncContent';
-import { PressableRow } from './PressableRow';
 import { TaxonRow } from './TaxonRow';
 import { Banner } from './ui/Banner';
 import { EmptyState } from './ui/EmptyState';
 import { LoadingState } from './ui/LoadingState';
+import { PressableRow } from './ui/PressableRow';
 import { RankChip } from './ui/RankChip';
 import { SearchField } from './ui/SearchField';
 

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from './Icon';
+import { PressableRow } from './PressableRow';
 
 interface DeletableRowProps {
   /** Names the item in the delete button's accessible label. */
@@ -81,15 +82,13 @@ export function DeletableRow({ itemName, onPress, onDelete, children }: Deletabl
       onSwipeableOpen={endDrag}
       onSwipeableClose={endDrag}
     >
-      <Pressable
-        role="button"
+      <PressableRow
         accessibilityActions={[{ name: 'delete', label: t('common.actions.delete') }]}
         onAccessibilityAction={() => onDelete()}
         onPress={handlePress}
-        className="border-b border-inset bg-surface active:bg-inset"
       >
         {children}
-      </Pressable>
+      </PressableRow>
     </Swipeable>
   );
 }

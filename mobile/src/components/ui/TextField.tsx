@@ -1,6 +1,7 @@
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { usePalette } from './usePalette';
 
@@ -28,11 +29,7 @@ export function TextField({ label, hint, errorMessage, className, ...props }: Te
         )}
         {...props}
       />
-      {hasError && (
-        <Text role="alert" variant="caption" className="text-danger">
-          {errorMessage}
-        </Text>
-      )}
+      <FieldError message={errorMessage} />
       {hint !== undefined && <Text variant="caption">{hint}</Text>}
     </View>
   );

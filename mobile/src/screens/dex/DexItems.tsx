@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { EntryIndicators, EntryRow } from '~/components/EntryRow';
-import { PressableRow } from '~/components/PressableRow';
 import { TaxonRow } from '~/components/TaxonRow';
 import { Thumbnail } from '~/components/Thumbnail';
 import { DeletableRow } from '~/components/ui/DeletableRow';
+import { PressableRow } from '~/components/ui/PressableRow';
 import type { EntrySummary } from '~/lib/entry';
 import type { LifeListItem } from '~/lib/lifeList';
 import { getDisplayName } from '~/lib/taxon';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NotebookPageRow } from '~/components/NotebookPageRow';
-import { PressableRow } from '~/components/PressableRow';
 import { TaxonRow } from '~/components/TaxonRow';
 import { Banner } from '~/components/ui/Banner';
 import { Button } from '~/components/ui/Button';
 import { Icon } from '~/components/ui/Icon';
 import { MenuRow } from '~/components/ui/MenuRow';
+import { PressableRow } from '~/components/ui/PressableRow';
 import { RankChip } from '~/components/ui/RankChip';
 import { ScrollScreen } from '~/components/ui/ScrollScreen';
 import { SectionHeader } from '~/components/ui/SectionHeader';

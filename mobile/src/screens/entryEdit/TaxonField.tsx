@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { FieldError } from '~/components/FieldError';
 import { TaxonPicker } from '~/components/TaxonPicker';
 import { TaxonRow } from '~/components/TaxonRow';
 import { Button } from '~/components/ui/Button';
+import { FieldError } from '~/components/ui/FieldError';
 import { Text } from '~/components/ui/Text';
 
 interface TaxonFieldProps {

@@ -2,8 +2,8 @@ import type { Taxon } from '@spoorbook/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PressableRow } from '~/components/PressableRow';
 import { TaxonRow } from '~/components/TaxonRow';
+import { PressableRow } from '~/components/ui/PressableRow';
 import { RankChip } from '~/components/ui/RankChip';
 import { Text } from '~/components/ui/Text';
 import { useRootNavigation } from '~/navigation/routes';

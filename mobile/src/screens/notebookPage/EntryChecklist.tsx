@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { AsyncContent } from '~/components/AsyncContent';
 import { DexSearchField } from '~/components/DexSearchField';
 import { EntryRow } from '~/components/EntryRow';
-import { PressableRow } from '~/components/PressableRow';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Icon } from '~/components/ui/Icon';
+import { PressableRow } from '~/components/ui/PressableRow';
 import { useDexSearch } from '~/hooks/useDexSearch';
 import type { EntrySummary } from '~/lib/entry';
 

@@ -1,8 +1,8 @@
 import type { Taxon } from '@spoorbook/contract';
 
-import { PressableRow } from '~/components/PressableRow';
 import { TaxonRow } from '~/components/TaxonRow';
 import { Icon } from '~/components/ui/Icon';
+import { PressableRow } from '~/components/ui/PressableRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import type { ScoredTaxon } from '~/lib/verdict';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { PressableRow } from '~/components/PressableRow';
 import { Icon } from '~/components/ui/Icon';
+import { PressableRow } from '~/components/ui/PressableRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { Text } from '~/components/ui/Text';
 

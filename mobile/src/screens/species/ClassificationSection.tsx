@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LatinName } from '~/components/LatinName';
-import { PressableRow } from '~/components/PressableRow';
 import { Icon } from '~/components/ui/Icon';
+import { PressableRow } from '~/components/ui/PressableRow';
 import { RankChip } from '~/components/ui/RankChip';
 import { Text } from '~/components/ui/Text';
 import { useRootNavigation } from '~/navigation/routes';

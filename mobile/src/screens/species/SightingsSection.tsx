@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AsyncContent } from '~/components/AsyncContent';
 import { EntryRow } from '~/components/EntryRow';
-import { PressableRow } from '~/components/PressableRow';
 import { Button } from '~/components/ui/Button';
+import { PressableRow } from '~/components/ui/PressableRow';
 import { useAsyncData } from '~/hooks/useAsyncData';
 import { useRootNavigation } from '~/navigation/routes';
 import { loadEntriesUnderTaxon } from '~/stores/dex';

@@ -1,4 +1,4 @@
-import { Text } from './ui/Text';
+import { Text } from './Text';
 
 export function FieldError({ message }: { message: string | undefined }) {
   return (
